@@ -1,0 +1,35 @@
+// Parses text made of "key: value" or "key=value" pairs.
+import { readNamedKeys } from '../identifiers/namedKeys.js';
+import { createLabel } from '../label.js';
+
+// A comma or an ampersand separates pairs only before another key or a line's end, so "2,5 MW" stays whole.
+const SEPARATOR_PATTERN = /[\p{Cc};|]|[,&](?= *(?:$|[^\d\s,&][^,&:=;|\p{Cc}]*[:=]))/mu;
+const PAIR_PATTERN = /^([^:=]+)[:=](.*)$/;
+const EMBEDDED_KEY_PATTERN = /\s[^\d\s:=][^\s:=]*\s?[:=]/;
+
+function removeQuotes(value) {
+  return value.trim().replace(/^(["'])(.*)\1$/, '$2');
+}
+
+function splitSegment(segment) {
+  const pair = segment.match(PAIR_PATTERN)?.slice(1);
+  if (!pair) return [];
+
+  const [, value] = pair;
+  if (!EMBEDDED_KEY_PATTERN.test(value)) return [pair];
+
+  // Where spaces separate the pairs, a value's end is known only if every key and every value is one word.
+  const words = segment
+    .trim()
+    .replace(/\s?([:=])\s*/g, '$1')
+    .split(/\s+/);
+  const pairs = words.map((word) => word.split(/[:=]/));
+  return pairs.every((parts) => parts.length === 2) ? pairs : [];
+}
+
+export function parseKeyValueText({ text }) {
+  // Chinese and Japanese label software writes full-width colons and semicolons.
+  const segments = text.replaceAll('：', ':').replaceAll('；', ';').split(SEPARATOR_PATTERN);
+  const pairs = segments.flatMap(splitSegment).map(([key, value]) => [key, removeQuotes(value)]);
+  return createLabel(readNamedKeys(pairs));
+}
