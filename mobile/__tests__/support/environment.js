@@ -1,0 +1,30 @@
+// React Native's Jest environment, extended for tests that use real timers and real sockets.
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+
+export default class Environment extends ReactNativeEnvironment {
+  #timers = [];
+
+  async setup() {
+    await super.setup();
+    // jest-expo replaces these globals with implementations that need a phone. setup.js restores them.
+    this.global.nodeGlobals = { fetch, ReadableStream, TransformStream, WritableStream };
+    this.global.setTimeout = this.#trackTimers(setTimeout);
+    this.global.setInterval = this.#trackTimers(setInterval);
+  }
+
+  async teardown() {
+    // A timer that outlives its component, such as BarChart's, would fire after teardown and fail the run.
+    this.#timers.forEach(clearTimeout);
+    await super.teardown();
+  }
+
+  #trackTimers(createTimer) {
+    return new Proxy(createTimer, {
+      apply: (target, _thisValue, parameters) => {
+        const timer = target(...parameters);
+        this.#timers.push(timer);
+        return timer;
+      },
+    });
+  }
+}

@@ -1,0 +1,33 @@
+// Runs before each test file: restores Node's networking and mocks the UI libraries that need a native runtime.
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import 'react-native-gesture-handler/jestSetup.js';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+// Reanimated's mock lacks useReducedMotion. It is extended in place because expo-router/testing-library loads it too.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList renders only the rows that fit its measured size. These sizes fit 20 rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 1200 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1200 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+Object.assign(globalThis, globalThis.nodeGlobals);
+AppState.currentState = 'active';
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+  // Responses, socket events and timers update state at any time, so no act() scope can enclose those updates.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
