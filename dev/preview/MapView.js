@@ -1,0 +1,71 @@
+// A schematic map in SVG: a grid, the route and the markers in Mercator projection, with no map tiles.
+import { useId, useState } from 'react';
+import { View } from 'react-native';
+
+const PADDING_PX = 44;
+const PIN_PATH = 'M0 0C-4-7-10-11-10-18a10 10 0 0 1 20 0C10-11 4-7 0 0Z';
+const LIGHT_COLORS = { background: '#E4EDEC', minorLine: '#DAE5E4', majorLine: '#C8D7D5', outline: '#FFFFFF' };
+const DARK_COLORS = { background: '#121C1E', minorLine: '#182527', majorLine: '#233436', outline: '#0A0E0F' };
+
+function projectMercator({ latitude, longitude }) {
+  return { x: (longitude * Math.PI) / 180, y: -Math.asinh(Math.tan((latitude * Math.PI) / 180)) };
+}
+
+function getExtent(values) {
+  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
+  return { center: (minimum + maximum) / 2, span: Math.max(maximum - minimum, 1e-6) };
+}
+
+/** Returns a function that maps a coordinate to pixels so that all `coordinates` fit in the view. */
+function createProjection(coordinates, { width, height }) {
+  const points = coordinates.map(projectMercator);
+  const xExtent = getExtent(points.map((point) => point.x));
+  const yExtent = getExtent(points.map((point) => point.y));
+  const scale = Math.min((width - 2 * PADDING_PX) / xExtent.span, (height - 2 * PADDING_PX) / yExtent.span);
+  return (coordinate) => {
+    const { x, y } = projectMercator(coordinate);
+    return [width / 2 + (x - xExtent.center) * scale, height / 2 + (y - yExtent.center) * scale];
+  };
+}
+
+export function MapView({ markers = [], route = [], routeColor, isDark, style }) {
+  const [size, setSize] = useState(null);
+  const gridId = useId();
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const project = size && createProjection([...markers, ...route], size);
+
+  return (
+    <View
+      style={[{ backgroundColor: colors.background, overflow: 'hidden' }, style]}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+    >
+      {size && (
+        <svg width={size.width} height={size.height} style={{ position: 'absolute' }} aria-label="Map">
+          <pattern id={gridId} width="80" height="80" x="30" y="20" patternUnits="userSpaceOnUse">
+            <path d="M20 0v80M40 0v80M60 0v80M0 20h80M0 40h80M0 60h80" stroke={colors.minorLine} />
+            <path d="M.5 0v80M0 .5h80" stroke={colors.majorLine} />
+          </pattern>
+          <rect width="100%" height="100%" fill={`url(#${gridId})`} />
+          <g fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <polyline points={route.map(project).join(' ')} stroke={colors.outline} strokeWidth="7" />
+            <polyline points={route.map(project).join(' ')} stroke={routeColor} strokeWidth="3.5" />
+          </g>
+          {markers.map((marker) => (
+            <g
+              key={marker.id}
+              role={marker.onPress ? 'button' : 'img'}
+              aria-label={marker.title}
+              transform={`translate(${project(marker)})`}
+              cursor={marker.onPress && 'pointer'}
+              onClick={() => marker.onPress?.()}
+            >
+              <ellipse rx="6" ry="2.5" opacity="0.25" />
+              <path d={PIN_PATH} fill={marker.color} stroke={colors.outline} strokeWidth="1.5" />
+              <circle cy="-18" r="3.5" fill={colors.outline} />
+            </g>
+          ))}
+        </svg>
+      )}
+    </View>
+  );
+}
