@@ -1,0 +1,83 @@
+// How an update changes a checklist entry. The server stores the result; the app shows it while the update is queued.
+import { canMarkNotApplicable, createItemSnapshot, isItemComplete } from './checklists.js';
+import { ApiError, createFieldError } from './errors.js';
+import { canFillChecklist } from './permissions.js';
+import { hasLeftStage } from './stages.js';
+
+const EMPTY_ENTRY = {
+  done: false,
+  note: null,
+  notApplicableReason: null,
+  measuredValue: null,
+  readings: [],
+  photoUrls: [],
+};
+
+/** A complete entry keeps its snapshot. Any other is updated against the current template. */
+function getSnapshotForUpdate(templateItem, entry) {
+  return entry && isItemComplete(templateItem, entry) ? entry.item : createItemSnapshot(templateItem);
+}
+
+function isEvidenceRemoved(entry, update) {
+  const isTickRemoved = entry.done && (update.done === false || Boolean(update.notApplicableReason));
+  const isWaiverRemoved = entry.notApplicableReason !== null && update.notApplicableReason === null && !update.done;
+  const isNoteRemoved = entry.note !== null && update.note === null;
+  return isTickRemoved || isWaiverRemoved || isNoteRemoved;
+}
+
+/** Returns the ApiError that refuses `update`, or null. `entry` is undefined when the item has none yet. */
+export function findEntryUpdateRefusal({ user, unit, templateItem, entry, update }) {
+  if (!canFillChecklist(user, templateItem.stage)) return new ApiError('CHECKLIST_FORBIDDEN');
+
+  const item = getSnapshotForUpdate(templateItem, entry);
+  if (update.notApplicableReason && !canMarkNotApplicable(item)) return new ApiError('NOT_APPLICABLE_REFUSED');
+  if (update.measuredValue != null && !item.measurement) {
+    return createFieldError({ measuredValue: "This item doesn't take a reading" });
+  }
+  if (!entry) return null;
+
+  if (update.measuredValue === null && entry.measuredValue !== null) return new ApiError('READING_PERMANENT');
+  if (hasLeftStage(unit, templateItem.stage) && isEvidenceRemoved(entry, update)) {
+    return new ApiError('EVIDENCE_LOCKED');
+  }
+  return null;
+}
+
+/** Returns `readings` with `reading`, ordered by `at`. The sort is stable, so the later-recorded one wins a tie. */
+function insertReading(readings, reading) {
+  if (readings.some(({ id }) => id === reading.id)) return readings;
+  return [...readings, reading].sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+}
+
+/**
+ * Returns `entry` with the fields that `update` sends. Applying the same update twice has no further effect.
+ * `update.at` is required, and so is `update.readingId` with a `measuredValue`.
+ */
+export function applyEntryUpdate({ user, templateItem, entry, update }) {
+  const { done, note, notApplicableReason, measuredValue, readingId, at } = update;
+  const attribution = { byUserId: user.id, byUserName: user.name, at };
+  const updatedEntry = {
+    ...EMPTY_ENTRY,
+    ...entry,
+    itemId: templateItem.id,
+    stage: templateItem.stage,
+    item: getSnapshotForUpdate(templateItem, entry),
+  };
+
+  // A later note or photo does not replace the name and time of the person who recorded the result.
+  const hasResult = updatedEntry.done || updatedEntry.notApplicableReason !== null;
+  const isResultSent = done !== undefined || notApplicableReason !== undefined || measuredValue != null;
+  if (isResultSent || !hasResult) Object.assign(updatedEntry, attribution);
+
+  if (note !== undefined) updatedEntry.note = note;
+  if (done !== undefined) updatedEntry.done = done;
+  if (done) updatedEntry.notApplicableReason = null;
+  if (notApplicableReason !== undefined) updatedEntry.notApplicableReason = notApplicableReason;
+  if (notApplicableReason) updatedEntry.done = false;
+  if (measuredValue != null) {
+    const reading = { id: readingId, value: measuredValue, ...attribution };
+    updatedEntry.readings = insertReading(updatedEntry.readings, reading);
+    updatedEntry.measuredValue = updatedEntry.readings.at(-1).value;
+  }
+  return updatedEntry;
+}
