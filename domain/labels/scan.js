@@ -12,6 +12,17 @@ export function hasControlCharacter(text) {
   return /\p{Cc}/u.test(text);
 }
 
+function parseHttpUrl(text) {
+  if (!HTTP_URL_PATTERN.test(text) || hasControlCharacter(text)) return null;
+
+  try {
+    return new URL(text);
+  } catch {
+    // The constructor throws only for an invalid URL.
+    return null;
+  }
+}
+
 /** Returns `payload` without its symbology identifier and surrounding whitespace, as a phone's camera reports it. */
 export function normalizeScanPayload(payload) {
   return payload.trim().replace(SYMBOLOGY_PATTERN, '').trim();
@@ -21,8 +32,7 @@ export function normalizeScanPayload(payload) {
 export function createScan(payload) {
   const text = normalizeScanPayload(payload);
   const symbology = payload.trim().match(SYMBOLOGY_PATTERN)?.[0] ?? null;
-  const isHttpUrl = HTTP_URL_PATTERN.test(text) && !hasControlCharacter(text) && URL.canParse(text);
-  return { text, symbology, url: isHttpUrl ? new URL(text) : null };
+  return { text, symbology, url: parseHttpUrl(text) };
 }
 
 /** Returns the percent-decoded `segment` of a URL path, or null when its encoding is malformed. */

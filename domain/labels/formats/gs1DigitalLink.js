@@ -4,8 +4,8 @@ import { readNamedKeys } from '../identifiers/namedKeys.js';
 import { addPassportUrl, clearFields, createLabel } from '../label.js';
 import { decodePathSegment } from '../scan.js';
 
-// Any path prefix may precede the GTIN. Only AI-value pairs may follow it.
-const PATH_PATTERN = /\/(?:01|gtin)\/(?:\d{8}|\d{12,14})(?:\/(?:\d{2,4}|cpv|lot|ser)\/[^/]*)*\/?$/;
+// Any path prefix may precede the GTIN. AI-value pairs and one page name may follow it.
+const PATH_PATTERN = /\/(?:01|gtin)\/(?:\d{8}|\d{12,14})(?:\/(?:\d{2,4}|cpv|lot|ser)\/[^/]*)*(?:\/[^/]*)?$/;
 const PAIR_PATTERN = /\/([^/]+)\/([^/]*)/g;
 
 // Early versions of the standard allow these names in place of AIs.

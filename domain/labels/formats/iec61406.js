@@ -9,11 +9,8 @@ import { decodePathSegment } from '../scan.js';
 const DATA_SEGMENT_PATTERN = /^1P(?:[^+]+\+.+|[A-Z\d]+-[A-Z\d.-]+)$/;
 
 function getPathPairs(url) {
-  const lastSegment = url.pathname.split('/').filter(Boolean).pop() ?? '';
-  if (!DATA_SEGMENT_PATTERN.test(lastSegment)) return [];
-
-  const encodedPairs = lastSegment.split('+').map(splitDataElement);
-  return encodedPairs.map(([identifier, encodedValue]) => [identifier, decodePathSegment(encodedValue)]);
+  const lastSegment = decodePathSegment(url.pathname.replace(/\/$/, '').split('/').pop()) ?? '';
+  return DATA_SEGMENT_PATTERN.test(lastSegment) ? lastSegment.split('+').map(splitDataElement) : [];
 }
 
 // Some links omit the leading period. Ordinary parameters, as in "?s=battery" or "?P=2", are not data identifiers.

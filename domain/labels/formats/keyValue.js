@@ -3,9 +3,11 @@ import { readNamedKeys } from '../identifiers/namedKeys.js';
 import { createLabel } from '../label.js';
 
 // A comma or an ampersand separates pairs only before another key or a line's end, so "2,5 MW" stays whole.
-const SEPARATOR_PATTERN = /[\p{Cc};|]|[,&](?= *(?:$|[^\d\s,&][^,&:=;|\p{Cc}]*[:=]))/mu;
+const SEPARATOR_PATTERN = /[\p{Cc};|?]|[,&](?= *(?:$|[^\d\s,&][^,&:=;|\p{Cc}]*[:=]))/mu;
 const PAIR_PATTERN = /^([^:=]+)[:=](.*)$/;
-const EMBEDDED_KEY_PATTERN = /\s[^\d\s:=][^\s:=]*\s?[:=]/;
+
+// Within a value, any delimiter other than the colon of a time such as 08:30 belongs to another key.
+const EMBEDDED_KEY_PATTERN = /=|\D:|:(?!\d{2})/;
 
 function removeQuotes(value) {
   return value.trim().replace(/^(["'])(.*)\1$/, '$2');
@@ -28,8 +30,8 @@ function splitSegment(segment) {
 }
 
 export function parseKeyValueText({ text }) {
-  // Chinese and Japanese label software writes full-width colons and semicolons.
-  const segments = text.replaceAll('：', ':').replaceAll('；', ';').split(SEPARATOR_PATTERN);
+  // Chinese and Japanese label software writes full-width punctuation.
+  const segments = text.replaceAll('：', ':').replaceAll('；', ';').replaceAll('，', ',').split(SEPARATOR_PATTERN);
   const pairs = segments.flatMap(splitSegment).map(([key, value]) => [key, removeQuotes(value)]);
   return createLabel(readNamedKeys(pairs));
 }
