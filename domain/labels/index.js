@@ -1,4 +1,5 @@
 // Parses the payload of a scanned label by trying each supported format in order.
+import { MAX_SCAN_PAYLOAD_LENGTH } from '../limits.js';
 import { parseBareSerial } from './formats/bareSerial.js';
 import { parseGs1DigitalLink } from './formats/gs1DigitalLink.js';
 import { parseGs1ElementString } from './formats/gs1ElementString.js';
@@ -13,9 +14,6 @@ import { createEmptyLabel, createOpaqueLabel } from './label.js';
 import { createScan } from './scan.js';
 
 export { normalizeScanPayload } from './scan.js';
-
-// The capacity of the largest QR code. It also bounds the time that the parsers' regular expressions take.
-const MAX_PAYLOAD_LENGTH = 7089;
 
 // Each parser takes a scan and returns a label, or null for another format. Specific formats precede general ones.
 const FORMAT_PARSERS = [
@@ -32,7 +30,7 @@ const FORMAT_PARSERS = [
 ];
 
 function parseLabel(payload) {
-  if (payload.length > MAX_PAYLOAD_LENGTH) return createEmptyLabel();
+  if (payload.length > MAX_SCAN_PAYLOAD_LENGTH) return createEmptyLabel();
 
   const scan = createScan(payload);
   if (scan.text === '' || isUnrelatedCode(scan)) return createEmptyLabel();

@@ -18,7 +18,7 @@ function parseHttpUrl(text) {
   try {
     return new URL(text);
   } catch {
-    // The constructor throws only for an invalid URL.
+    // URL.canParse cannot replace this: on Node 20 it intermittently rejects hosts such as müller.example.
     return null;
   }
 }
