@@ -1,14 +1,17 @@
 // A schematic map in SVG: a grid, the route and the markers in Mercator projection, with no map tiles.
+import { getMapRegion, normalizeLongitude } from '@cellhaul/mobile/adapters/mapRegion.js';
 import { useId, useState } from 'react';
 import { View } from 'react-native';
 
+const RADIANS_PER_DEGREE = Math.PI / 180;
 const PADDING_PX = 44;
 const PIN_PATH = 'M0 0C-4-7-10-11-10-18a10 10 0 0 1 20 0C10-11 4-7 0 0Z';
 const LIGHT_COLORS = { background: '#E4EDEC', minorLine: '#DAE5E4', majorLine: '#C8D7D5', outline: '#FFFFFF' };
 const DARK_COLORS = { background: '#121C1E', minorLine: '#182527', majorLine: '#233436', outline: '#0A0E0F' };
 
-function projectMercator({ latitude, longitude }) {
-  return { x: (longitude * Math.PI) / 180, y: -Math.asinh(Math.tan((latitude * Math.PI) / 180)) };
+function projectMercator({ latitude, longitude }, region) {
+  const x = normalizeLongitude(longitude - region.longitude) * RADIANS_PER_DEGREE;
+  return { x, y: -Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE)) };
 }
 
 function getExtent(values) {
@@ -18,12 +21,13 @@ function getExtent(values) {
 
 /** Returns a function that maps a coordinate to pixels so that all `coordinates` fit in the view. */
 function createProjection(coordinates, { width, height }) {
-  const points = coordinates.map(projectMercator);
+  const region = getMapRegion(coordinates);
+  const points = coordinates.map((coordinate) => projectMercator(coordinate, region));
   const xExtent = getExtent(points.map((point) => point.x));
   const yExtent = getExtent(points.map((point) => point.y));
   const scale = Math.min((width - 2 * PADDING_PX) / xExtent.span, (height - 2 * PADDING_PX) / yExtent.span);
   return (coordinate) => {
-    const { x, y } = projectMercator(coordinate);
+    const { x, y } = projectMercator(coordinate, region);
     return [width / 2 + (x - xExtent.center) * scale, height / 2 + (y - yExtent.center) * scale];
   };
 }

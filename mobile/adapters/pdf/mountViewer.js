@@ -2,7 +2,6 @@
 import { AnnotationMode, getDocument, TouchManager } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Importing the worker runs it on the main thread. A page loaded from file:// cannot start a Worker.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
-import 'pdfjs-dist/legacy/web/pdf_viewer.css';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
 // 12 MB a page. Above this size PDF.js adds a full-resolution canvas for the visible area alone.
