@@ -2,6 +2,7 @@
 
 export const ERROR_CATALOGUE = {
   INVALID_INPUT: [400, 'Some details are missing or not valid'],
+  UNREADABLE_SPREADSHEET: [400, "The spreadsheet can't be read"],
   MALFORMED_REQUEST: [400, 'The request could not be read'],
 
   UNAUTHENTICATED: [401, 'You have been signed out. Sign in again.'],
@@ -50,6 +51,8 @@ export const ERROR_CATALOGUE = {
   HANDOVER_STAGE_NOT_REACHED: [409, 'A handover needs the unit to be at Commissioning or Active Operation'],
   HANDOVER_CERTIFICATE_MISSING: [409, 'A handover needs at least one verified certificate'],
   HANDOVER_REVISION_CONFLICT: [409, "The unit's record changed while the handover was being made. Generate it again."],
+  ACCEPTANCE_REFUSED: [409, 'Every listed unit needs a current, final handover before the site is signed for'],
+  DIRECT_DELIVERY_REFUSED: [409, 'This unit has already been dispatched'],
   REFERENCE_IN_USE: [409, 'Another shipment already has this reference'],
   UNIT_IN_ACTIVE_SHIPMENT: [409, 'This unit is already in another active shipment'],
   SHIPMENT_NOT_PLANNED: [409, 'Units can be added or removed only while a shipment is planned'],
@@ -59,6 +62,7 @@ export const ERROR_CATALOGUE = {
 
   BODY_TOO_LARGE: [413, 'The request is too large'],
   FILE_TOO_LARGE: [413, 'The file is larger than 20 MB'],
+  TOO_MANY_ROWS: [413, 'The spreadsheet has more than 50,000 rows. Split it and import each part.'],
   IMAGE_TOO_LARGE: [413, 'The image is larger than 120 megapixels'],
   UNSUPPORTED_FILE_TYPE: [415, "This kind of file isn't accepted"],
   UNREADABLE_IMAGE: [415, "The image is damaged and can't be read"],
@@ -74,10 +78,10 @@ export const ERROR_CATALOGUE = {
 
 /** An error of the catalogue. The server responds with it, and the app rebuilds it from the response. */
 export class ApiError extends Error {
-  constructor(code, { message, details, status } = {}) {
+  constructor(code, { message, details, status, cause } = {}) {
     // A newer server can send a code that this catalogue lacks, together with its status and message.
     const [defaultStatus, defaultMessage] = ERROR_CATALOGUE[code] ?? ERROR_CATALOGUE.INTERNAL_ERROR;
-    super(message ?? defaultMessage);
+    super(message ?? defaultMessage, { cause });
     this.name = 'ApiError';
     this.code = code;
     this.status = status ?? defaultStatus;

@@ -61,3 +61,13 @@ export function getCheckpointStatus(shipment, checkpoint) {
   const isOutdated = shipment.statusChangedAt !== null && checkpoint.at < shipment.statusChangedAt;
   return isOutdated ? null : status;
 }
+
+/** Returns the ApiError that refuses adding `unit` to the shipment, or null. Adding a unit twice is not refused. */
+export function findLoadingRefusal(unit, shipmentId) {
+  if (unit.archivedAt) return new ApiError('UNIT_ARCHIVED');
+  return unit.shipmentId && unit.shipmentId !== shipmentId ? new ApiError('UNIT_IN_ACTIVE_SHIPMENT') : null;
+}
+
+export function isUnitForAnotherSite(unit, shipment) {
+  return Boolean(unit.siteId && shipment.destinationSiteId) && unit.siteId !== shipment.destinationSiteId;
+}

@@ -1,8 +1,8 @@
 // How a scanned or typed code resolves to a unit: always whole, never by prefix, and without regard to case.
-import { parseScanPayload } from './labels/index.js';
+import { normalizeScanPayload, parseScanPayload } from './labels/index.js';
 
 export function getCodeKey(code) {
-  return code.trim().toLowerCase();
+  return normalizeScanPayload(code).toLowerCase();
 }
 
 /** Returns the distinct keys under which `unit` can be scanned. */

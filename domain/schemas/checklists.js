@@ -55,10 +55,7 @@ export const templateItemSchema = z.object({
   measurement: measurementSchema.nullish(),
 });
 
-export const templateItemChangesSchema = templateItemSchema
-  .omit({ stage: true })
-  .extend({ isRetired: createBooleanSchema('isRetired') })
-  .partial();
+export const templateItemChangesSchema = templateItemSchema.omit({ stage: true }).partial();
 
 export const templateOrderSchema = z.object({
   stage: stageSchema,

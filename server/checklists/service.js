@@ -1,0 +1,69 @@
+// Reads and updates a unit's checklist entries.
+import { randomUUID } from 'node:crypto';
+import { applyEntryUpdate, findEntryUpdateRefusal } from '@cellhaul/domain';
+import { getChangedValues } from '../audit/changes.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import { getTemplateItem } from '../templates/service.js';
+import { getReadableUnit, lockWritableUnit, markUnitsUpdated } from '../units/access.js';
+import { findCurrentEntry, insertReading, listEntryPage, supersedeCurrentEntries, upsertEntries } from './queries.js';
+
+const AUDITED_FIELDS = ['done', 'note', 'notApplicableReason', 'measuredValue'];
+
+export async function listEntries(database, { user, unitId, ...filters }) {
+  await getReadableUnit(database, { user, unitId });
+  return listEntryPage(database, { unitId, ...filters });
+}
+
+/**
+ * Stores `changes`, each `{ unit, templateItem, entry, update }`, and returns the updated entries.
+ * The caller has locked the units and checked each change with `findEntryUpdateRefusal`.
+ */
+export async function saveEntryChanges(transaction, { user, changes }) {
+  const updatedEntries = changes.map(({ unit, templateItem, entry, update }) => ({
+    id: randomUUID(),
+    unitId: unit.id,
+    supersededAt: null,
+    ...applyEntryUpdate({ user, templateItem, entry, update }),
+  }));
+  await upsertEntries(transaction, updatedEntries);
+
+  const auditRecords = updatedEntries.map((updatedEntry, index) => ({
+    action: 'checklist.update',
+    recordId: updatedEntry.id,
+    unitId: updatedEntry.unitId,
+    subject: updatedEntry.item.text,
+    ...getChangedValues(changes[index].entry ?? { done: false }, updatedEntry, AUDITED_FIELDS),
+  }));
+  await insertAuditRecords(transaction, user, auditRecords);
+  await markUnitsUpdated(transaction, [...new Set(changes.map(({ unit }) => unit))]);
+  return updatedEntries;
+}
+
+/** Stores the entry whichever stage the unit is at, so that evidence that syncs late is kept. */
+export async function updateEntry(transaction, { user, unitId, itemId, readingId = randomUUID(), ...fields }) {
+  const unit = await lockWritableUnit(transaction, { user, unitId });
+  const templateItem = await getTemplateItem(transaction, itemId);
+  const entry = await findCurrentEntry(transaction, { unitId, itemId });
+  const change = { unit, templateItem, entry, update: { ...fields, readingId } };
+  const refusal = findEntryUpdateRefusal({ user, ...change });
+  if (refusal) throw refusal;
+
+  const [updatedEntry] = await saveEntryChanges(transaction, { user, changes: [change] });
+  if (fields.measuredValue != null) {
+    const reading = { id: readingId, value: fields.measuredValue, byUserId: user.id, at: fields.at };
+    await insertReading(transaction, { ...reading, entryId: updatedEntry.id });
+  }
+  return updatedEntry;
+}
+
+/** Empties the checklist of the stage that each of the locked `units` is at. The old entries remain as history. */
+export async function resetCurrentChecklists(transaction, { user, units }) {
+  await supersedeCurrentEntries(transaction, units);
+  const auditRecords = units.map(({ id, stage }) => ({
+    action: 'checklist.reset',
+    recordId: id,
+    unitId: id,
+    newValues: { stage },
+  }));
+  await insertAuditRecords(transaction, user, auditRecords);
+}

@@ -1,0 +1,27 @@
+// Creates the PostgreSQL connection pool, with column types parsed as the API returns them.
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const { DATE, INT8, NUMERIC } = pg.types.builtins;
+
+const types = new pg.TypeOverrides();
+// By default pg parses a DATE to local midnight, which shifts the day between time zones.
+types.setTypeParser(DATE, String);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+
+export function createPool({ databaseUrl, poolSize = 20, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+
+  // An 'error' event with no listener ends the process. The pool listens only to its idle clients.
+  const logConnectionError = (error) => logger.warn({ reason: error.message }, 'PostgreSQL connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,57 @@
+// Reports, resolves, closes and reopens defects.
+import { randomUUID } from 'node:crypto';
+import { ApiError, canChangeDefectStatus } from '@cellhaul/domain';
+import { getChangedValues } from '../audit/changes.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import { lockWritableUnit, markUnitsUpdated } from '../units/access.js';
+import { findDefect, insertDefect, updateDefectRow } from './queries.js';
+
+const AUDITED_FIELDS = ['isBlocking', 'status', 'resolutionNote'];
+
+async function recordDefectChange(transaction, { user, action, unit, oldDefect, newDefect }) {
+  const changedValues = getChangedValues(oldDefect, newDefect, AUDITED_FIELDS);
+  const record = { action, recordId: newDefect.id, unitId: unit.id, subject: newDefect.description, ...changedValues };
+  await insertAuditRecords(transaction, user, [record]);
+  await markUnitsUpdated(transaction, [unit]);
+}
+
+/** Locks the defect's unit, and returns it with the defect as read under that lock. */
+export async function lockDefect(transaction, { user, defectId }) {
+  const unlockedDefect = await findDefect(transaction, defectId);
+  if (!unlockedDefect) throw new ApiError('DEFECT_NOT_FOUND');
+
+  const unit = await lockWritableUnit(transaction, { user, unitId: unlockedDefect.unitId });
+  return { unit, defect: await findDefect(transaction, defectId) };
+}
+
+export async function reportDefect(transaction, { user, id = randomUUID(), unitId, ...fields }) {
+  const unit = await lockWritableUnit(transaction, { user, unitId });
+  const newDefect = await insertDefect(transaction, { ...fields, id, unitId, reportedBy: user.id });
+  await recordDefectChange(transaction, { user, action: 'defect.report', unit, oldDefect: {}, newDefect });
+  return newDefect;
+}
+
+async function changeDefectStatus(transaction, { user, defectId }, changes) {
+  const { unit, defect: oldDefect } = await lockDefect(transaction, { user, defectId });
+  if (!canChangeDefectStatus(oldDefect, changes.status)) throw new ApiError('DEFECT_STATUS_CONFLICT');
+
+  const newDefect = await updateDefectRow(transaction, { ...oldDefect, ...changes });
+  await recordDefectChange(transaction, { user, action: 'defect.update', unit, oldDefect, newDefect });
+  return newDefect;
+}
+
+export function resolveDefect(transaction, { user, defectId, note, at }) {
+  const changes = { status: 'Resolved', resolutionNote: note, resolvedBy: user.id, resolvedAt: at };
+  return changeDefectStatus(transaction, { user, defectId }, changes);
+}
+
+export function closeDefect(transaction, { user, defectId }) {
+  const changes = { status: 'Closed', closedBy: user.id, closedAt: new Date() };
+  return changeDefectStatus(transaction, { user, defectId }, changes);
+}
+
+/** The audit trail keeps the resolution that this clears. */
+export function reopenDefect(transaction, { user, defectId }) {
+  const clearedFields = { resolutionNote: null, resolvedBy: null, resolvedAt: null, closedBy: null, closedAt: null };
+  return changeDefectStatus(transaction, { user, defectId }, { ...clearedFields, status: 'Open' });
+}

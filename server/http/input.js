@@ -1,0 +1,62 @@
+// Reads and validates a request's path parameters, query, body and file.
+import { promisify } from 'node:util';
+import { ApiError, createFieldError, MAX_FILE_SIZE_BYTES } from '@cellhaul/domain';
+import express from 'express';
+import multer from 'multer';
+import { z } from 'zod';
+
+const MAX_BODY_SIZE_BYTES = 1024 * 1024;
+const MAX_MULTIPART_FIELD_COUNT = 20;
+
+const pathParametersSchema = z.record(z.string(), z.guid('The id in the address must be a UUID').toLowerCase());
+
+const readJsonBody = promisify(express.json({ limit: MAX_BODY_SIZE_BYTES }));
+const readMultipartBody = promisify(
+  multer({
+    defParamCharset: 'utf8',
+    limits: {
+      fileSize: MAX_FILE_SIZE_BYTES,
+      files: 1,
+      fields: MAX_MULTIPART_FIELD_COUNT,
+      fieldSize: MAX_BODY_SIZE_BYTES,
+    },
+  }).single('file'),
+);
+
+/** Returns `value` parsed by `schema`, or throws a 400 error with the first message for each invalid field. */
+export function parseFields(schema, value) {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+
+  const fields = {};
+  for (const { path, message } of result.error.issues) fields[path[0] ?? 'body'] ??= message;
+  throw createFieldError(fields);
+}
+
+async function readUploadedFile(request, response) {
+  try {
+    await readMultipartBody(request, response);
+  } catch (error) {
+    // With memory storage, multer fails only on what the client sent.
+    if (error.code === 'LIMIT_FILE_SIZE') throw new ApiError('FILE_TOO_LARGE');
+    throw new ApiError('MALFORMED_REQUEST', { message: `The upload could not be read: ${error.message}` });
+  }
+  if (!request.file) throw createFieldError({ file: 'Attach a file' });
+  return { name: request.file.originalname, bytes: request.file.buffer };
+}
+
+/** Returns the path parameters, query fields and body fields of `request` as one object, with `file` for an upload. */
+export async function readInput(request, response, route) {
+  if (route.readInput) return route.readInput(request, response);
+
+  const input = parseFields(pathParametersSchema, { ...request.params });
+  if (route.query) Object.assign(input, parseFields(route.query, request.query));
+  if (!route.body) return input;
+
+  if (!route.inspectFile) {
+    await readJsonBody(request, response);
+    return { ...parseFields(route.body, request.body ?? {}), ...input };
+  }
+  const uploadedFile = await readUploadedFile(request, response);
+  return { ...parseFields(route.body, request.body), ...input, file: await route.inspectFile(uploadedFile) };
+}

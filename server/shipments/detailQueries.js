@@ -1,0 +1,76 @@
+// SQL for a shipment detail: the shipment with its units, timeline, receipts and route, within the user's scope.
+import { hasPermission } from '@cellhaul/domain';
+import sql from 'sql-template-tag';
+import { buildListedUnitCondition, selectJsonRow, selectJsonRows, selectUserName } from '../database/fragments.js';
+import { selectLatestPosition, selectRoute } from '../tracking/queries.js';
+import { UNIT_COLUMNS } from '../units/queries.js';
+import { CHECKPOINT_COLUMNS, selectFromShipmentUnits, selectShipmentColumns } from './queries.js';
+
+const SHIPMENT_ID = sql`shipments.id`;
+
+const CHECKPOINTS = sql`
+  SELECT ${CHECKPOINT_COLUMNS} FROM checkpoints
+  WHERE shipment_id = ${SHIPMENT_ID}
+  ORDER BY checkpoints.at, recorded_at`;
+
+const STATUS_EVENTS = sql`
+  SELECT id, status, ${selectUserName(sql`by_user_id`)} AS "byUserName", to_iso_time(at) AS at
+  FROM shipment_status_events
+  WHERE shipment_id = ${SHIPMENT_ID}
+  ORDER BY id`;
+
+function selectUnits(user) {
+  return sql`
+    SELECT ${UNIT_COLUMNS},
+           EXISTS (SELECT FROM defects WHERE unit_id = units.id AND is_blocking AND status = 'Open') AS "hasBlockingDefect"
+    ${selectFromShipmentUnits(user, SHIPMENT_ID)}
+    ORDER BY units.serial_key`;
+}
+
+function selectReceiptUnitIds(user, isReceived) {
+  return sql`ARRAY(
+    SELECT units.id FROM receipt_units JOIN units ON units.id = receipt_units.unit_id
+    WHERE receipt_id = receipts.id AND is_received = ${isReceived} AND ${buildListedUnitCondition(user)}
+    ORDER BY units.serial_key
+  )`;
+}
+
+/** Unexpected codes can name any unit, so an engineer sees only those that they scanned themselves. */
+function selectReceipts(user, condition) {
+  return sql`
+    SELECT receipts.id, receipts.shipment_id AS "shipmentId",
+           ${selectReceiptUnitIds(user, true)} AS "receivedUnitIds",
+           ${selectReceiptUnitIds(user, false)} AS "missingUnitIds",
+           CASE WHEN ${hasPermission(user, 'readAllUnits')} OR by_user_id = ${user.id}
+                THEN unexpected_codes ELSE '{}' END AS "unexpectedCodes",
+           by_user_id AS "byUserId", ${selectUserName(sql`by_user_id`)} AS "byUserName", to_iso_time(at) AS at
+    FROM receipts
+    WHERE ${condition}
+    ORDER BY receipts.at`;
+}
+
+export function findReceipt(database, { user, receiptId }) {
+  return database.queryRow(selectReceipts(user, sql`receipts.id = ${receiptId}`));
+}
+
+export function findShipmentDetail(database, { user, shipmentId }) {
+  return database.queryRow(sql`
+    SELECT ${selectShipmentColumns(user)},
+           ${selectJsonRows(selectUnits(user))} AS units,
+           ${selectJsonRows(CHECKPOINTS)} AS checkpoints,
+           ${selectJsonRows(STATUS_EVENTS)} AS "statusEvents",
+           ${selectJsonRows(selectReceipts(user, sql`receipts.shipment_id = ${SHIPMENT_ID}`))} AS receipts,
+           ${selectJsonRow(selectLatestPosition(SHIPMENT_ID))} AS "latestPosition",
+           ${selectJsonRows(selectRoute(SHIPMENT_ID))} AS route,
+           ${selectShipmentVersion(user)} AS version
+    FROM shipments
+    WHERE id = ${shipmentId}`);
+}
+
+/** Changes whenever the shipment or one of its units does. A phone compares it with its copy's. */
+export function selectShipmentVersion(user) {
+  return sql`md5(concat(
+    shipments.updated_at,
+    (SELECT sum(extract(epoch FROM units.updated_at)) ${selectFromShipmentUnits(user, SHIPMENT_ID)})
+  ))`;
+}

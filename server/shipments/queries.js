@@ -1,0 +1,142 @@
+// SQL for shipments, their units, checkpoints and receipts.
+import { hasPermission } from '@cellhaul/domain';
+import sql from 'sql-template-tag';
+import {
+  ALWAYS,
+  buildFilterCondition,
+  buildListedUnitCondition,
+  buildSearchCondition,
+  selectUserName,
+} from '../database/fragments.js';
+import { buildDescendingCursorCondition, createPage } from '../database/pagination.js';
+
+/** The FROM and WHERE clauses for the units of a shipment that `user` may read. */
+export function selectFromShipmentUnits(user, shipmentId) {
+  return sql`
+    FROM shipment_units JOIN units ON units.id = shipment_units.unit_id
+    WHERE shipment_units.shipment_id = ${shipmentId} AND ${buildListedUnitCondition(user)}`;
+}
+
+export function selectShipmentColumns(user) {
+  return sql`
+    shipments.id, reference, origin, destination, destination_site_id AS "destinationSiteId",
+    (SELECT name FROM sites WHERE sites.id = destination_site_id) AS "destinationSiteName",
+    status, to_iso_time(status_changed_at) AS "statusChangedAt", eta,
+    tracking_token_hash IS NOT NULL AS "hasTrackingToken",
+    (SELECT count(*) ${selectFromShipmentUnits(user, sql`shipments.id`)}) AS "unitCount",
+    shipments.created_by AS "createdBy", to_iso_time(shipments.created_at) AS "createdAt",
+    to_iso_time(shipments.updated_at) AS "updatedAt"`;
+}
+
+/** The condition on `shipments` for those that `user` may read. */
+export function buildShipmentScopeCondition(user) {
+  if (hasPermission(user, 'readAllUnits')) return ALWAYS;
+  return sql`EXISTS (SELECT ${selectFromShipmentUnits(user, sql`shipments.id`)})`;
+}
+
+export const CHECKPOINT_COLUMNS = sql`
+  checkpoints.id, checkpoints.shipment_id AS "shipmentId", location, latitude, longitude, note, checkpoints.status,
+  by_user_id AS "byUserId", ${selectUserName(sql`by_user_id`)} AS "byUserName",
+  to_iso_time(checkpoints.at) AS at, to_iso_time(recorded_at) AS "recordedAt"`;
+
+export function selectUnitShipments(unitId) {
+  return sql`
+    SELECT shipments.id, reference, origin, destination, status, eta
+    FROM shipment_units JOIN shipments ON shipments.id = shipment_units.shipment_id
+    WHERE shipment_units.unit_id = ${unitId}
+    ORDER BY shipments.sequence DESC`;
+}
+
+export async function listShipments(database, { user, status, search, cursor, limit }) {
+  const statement = sql`
+    SELECT ${selectShipmentColumns(user)}, json_build_array(sequence) AS cursor
+    FROM shipments
+    WHERE ${buildShipmentScopeCondition(user)}
+      AND ${buildFilterCondition(sql`status`, status)}
+      AND ${buildSearchCondition(sql`shipments.search_text`, search)}
+      AND ${buildDescendingCursorCondition(sql`sequence`, cursor)}
+    ORDER BY sequence DESC
+    LIMIT ${limit + 1}`;
+  return createPage(await database.queryRows(statement, { isPrepared: !search }), limit);
+}
+
+export function findShipment(database, { user, shipmentId }) {
+  return database.queryRow(sql`SELECT ${selectShipmentColumns(user)} FROM shipments WHERE id = ${shipmentId}`);
+}
+
+/** Returns the id and the engineer of every unit of the shipment that is not archived, whatever the user's scope. */
+export function listShipmentMembers(database, shipmentId) {
+  return database.queryRows(sql`
+    SELECT units.id, units.assigned_engineer_id AS "assignedEngineerId"
+    FROM shipment_units JOIN units ON units.id = shipment_units.unit_id
+    WHERE shipment_units.shipment_id = ${shipmentId} AND units.archived_at IS NULL`);
+}
+
+/** A transaction locks the shipment before it locks any of its units. */
+export async function lockShipmentRow(transaction, shipmentId) {
+  await transaction.queryRows(sql`SELECT FROM shipments WHERE id = ${shipmentId} FOR NO KEY UPDATE`);
+}
+
+export function insertShipment(transaction, { reference, origin, destination, destinationSiteId, eta, createdBy }) {
+  return transaction.queryRow(sql`
+    INSERT INTO shipments (reference, origin, destination, destination_site_id, eta, created_by)
+    VALUES (${reference}, ${origin}, ${destination}, ${destinationSiteId}, ${eta}, ${createdBy})
+    RETURNING id`);
+}
+
+export async function updateShipmentFields(
+  transaction,
+  { id, reference, origin, destination, destinationSiteId, eta },
+) {
+  await transaction.queryRows(sql`
+    UPDATE shipments
+    SET reference = ${reference}, origin = ${origin}, destination = ${destination},
+        destination_site_id = ${destinationSiteId}, eta = ${eta}
+    WHERE id = ${id}`);
+}
+
+export async function updateShipmentTimestamp(transaction, shipmentId) {
+  await transaction.queryRows(sql`UPDATE shipments SET updated_at = clock_timestamp() WHERE id = ${shipmentId}`);
+}
+
+export async function insertStatusChange(transaction, { shipmentId, status, byUserId, at }) {
+  await transaction.queryRows(sql`
+    WITH inserted_event AS (
+      INSERT INTO shipment_status_events (shipment_id, status, by_user_id, at)
+      VALUES (${shipmentId}, ${status}, ${byUserId}, ${at})
+    )
+    UPDATE shipments SET status = ${status}, status_changed_at = ${at} WHERE id = ${shipmentId}`);
+}
+
+export async function insertMemberships(transaction, shipmentId, units) {
+  await transaction.queryRows(sql`
+    INSERT INTO shipment_units (shipment_id, unit_id)
+    SELECT ${shipmentId}, unnest(${units.map(({ id }) => id)}::uuid[])
+    ON CONFLICT DO NOTHING`);
+}
+
+/** Removes `units` from the Planned shipments that hold them. A shipment that has left keeps its list. */
+export async function deletePlannedMemberships(transaction, units) {
+  await transaction.queryRows(sql`
+    DELETE FROM shipment_units USING shipments
+    WHERE unit_id = ANY(${units.map(({ id }) => id)}) AND shipments.id = shipment_id AND shipments.status = 'Planned'`);
+}
+
+export function insertCheckpoint(transaction, checkpoint) {
+  const { id, shipmentId, location, latitude, longitude, note, status, byUserId, at } = checkpoint;
+  return transaction.queryRow(sql`
+    INSERT INTO checkpoints (id, shipment_id, location, latitude, longitude, note, status, by_user_id, at)
+    VALUES (${id}, ${shipmentId}, ${location}, ${latitude}, ${longitude}, ${note}, ${status}, ${byUserId}, ${at})
+    RETURNING ${CHECKPOINT_COLUMNS}`);
+}
+
+/** Marks each unit of the shipment that `user` may read as received or missing. */
+export async function insertReceipt(transaction, { user, id, shipmentId, receivedUnitIds, unexpectedCodes, at }) {
+  await transaction.queryRows(sql`
+    WITH inserted_receipt AS (
+      INSERT INTO receipts (id, shipment_id, unexpected_codes, by_user_id, at)
+      VALUES (${id}, ${shipmentId}, ${unexpectedCodes}, ${user.id}, ${at})
+    )
+    INSERT INTO receipt_units (receipt_id, unit_id, is_received)
+    SELECT ${id}, units.id, units.id = ANY(${receivedUnitIds}) ${selectFromShipmentUnits(user, shipmentId)}`);
+}

@@ -1,0 +1,107 @@
+// SQL that reads, locks and writes units and their scannable codes.
+import { getUnitCodeKeys } from '@cellhaul/domain';
+import sql from 'sql-template-tag';
+import { selectUserName } from '../database/fragments.js';
+
+// Names are subqueries rather than joins, so that these columns also serve in RETURNING.
+export const UNIT_COLUMNS = sql`
+  units.id, units.serial, units.qr_code AS "qrCode", units.model,
+  units.capacity_kwh AS "capacityKwh", units.power_kw AS "powerKw", units.chemistry,
+  units.manufacture_date AS "manufactureDate",
+  units.site_id AS "siteId", units.site_position AS "sitePosition",
+  (SELECT name FROM sites WHERE sites.id = units.site_id) AS "siteName",
+  (SELECT region FROM sites WHERE sites.id = units.site_id) AS "siteRegion",
+  units.stage, to_iso_time(units.stage_entered_at) AS "stageEnteredAt", units.revert_count AS "revertCount",
+  units.assigned_engineer_id AS "assignedEngineerId",
+  ${selectUserName(sql`units.assigned_engineer_id`)} AS "assignedEngineerName",
+  units.shipment_id AS "shipmentId",
+  to_iso_time(units.archived_at) AS "archivedAt", units.archive_reason AS "archiveReason",
+  units.created_by AS "createdBy", to_iso_time(units.updated_at) AS "updatedAt"`;
+
+export function findUnit(database, unitId) {
+  return database.queryRow(sql`SELECT ${UNIT_COLUMNS} FROM units WHERE id = ${unitId}`);
+}
+
+export function listUnitsByCodeKeys(database, codeKeys) {
+  return database.queryRows(sql`
+    SELECT ${UNIT_COLUMNS} FROM units
+    WHERE id = ANY(ARRAY(SELECT unit_id FROM unit_codes WHERE code_key = ANY(${codeKeys})))`);
+}
+
+/** Every write to a unit's record holds this lock. The ORDER BY gives concurrent transactions one lock order. */
+export function lockUnits(transaction, unitIds) {
+  return transaction.queryRows(sql`
+    SELECT ${UNIT_COLUMNS} FROM units WHERE id = ANY(${unitIds}) ORDER BY id FOR NO KEY UPDATE`);
+}
+
+/** Inserts `units`, which have their `id` and `qrCode`, each with its first stage event. */
+export async function insertUnits(transaction, { units, createdBy }) {
+  await transaction.queryRows(sql`
+    WITH inserted_units AS (
+      INSERT INTO units (id, serial, qr_code, model, capacity_kwh, power_kw, chemistry, manufacture_date,
+                         site_id, site_position, created_by)
+      SELECT id, serial, "qrCode", model, "capacityKwh", "powerKw", chemistry, "manufactureDate",
+             "siteId", "sitePosition", ${createdBy}
+      FROM json_to_recordset(${JSON.stringify(units)})
+        AS unit (id uuid, serial text, "qrCode" text, model text, "capacityKwh" numeric, "powerKw" numeric,
+                 chemistry text, "manufactureDate" date, "siteId" uuid, "sitePosition" text)
+      RETURNING id, stage, stage_entered_at, created_by
+    )
+    INSERT INTO stage_events (unit_id, to_stage, at, by_user_id)
+    SELECT id, stage, stage_entered_at, created_by FROM inserted_units`);
+}
+
+/** Violates unit_codes_pkey when a code already names a unit. */
+export async function insertUnitCodes(transaction, units) {
+  const codes = units.flatMap((unit) => getUnitCodeKeys(unit).map((codeKey) => ({ codeKey, unitId: unit.id })));
+  await transaction.queryRows(sql`
+    INSERT INTO unit_codes (code_key, unit_id)
+    SELECT "codeKey", "unitId"
+    FROM json_to_recordset(${JSON.stringify(codes)}) AS code ("codeKey" text, "unitId" uuid)
+    ORDER BY "codeKey" COLLATE "C"`);
+}
+
+export async function deleteUnitCodes(transaction, units) {
+  await transaction.queryRows(sql`DELETE FROM unit_codes WHERE unit_id = ANY(${units.map(({ id }) => id)})`);
+}
+
+function updateUnitColumns(transaction, units, assignments) {
+  return transaction.queryRows(sql`
+    UPDATE units SET ${assignments}, updated_at = clock_timestamp()
+    WHERE id = ANY(${units.map(({ id }) => id)})
+    RETURNING ${UNIT_COLUMNS}`);
+}
+
+export async function updateUnitFields(transaction, unit) {
+  const assignments = sql`
+    serial = ${unit.serial}, qr_code = ${unit.qrCode}, model = ${unit.model},
+    capacity_kwh = ${unit.capacityKwh}, power_kw = ${unit.powerKw}, chemistry = ${unit.chemistry},
+    manufacture_date = ${unit.manufactureDate}, site_id = ${unit.siteId}, site_position = ${unit.sitePosition}`;
+  const [updatedUnit] = await updateUnitColumns(transaction, [unit], assignments);
+  return updatedUnit;
+}
+
+export function updateUnitSites(transaction, units, siteId) {
+  return updateUnitColumns(transaction, units, sql`site_id = ${siteId}`);
+}
+
+export function updateUnitEngineers(transaction, units, engineerId) {
+  return updateUnitColumns(transaction, units, sql`assigned_engineer_id = ${engineerId}`);
+}
+
+export function updateUnitShipments(transaction, units, shipmentId) {
+  return updateUnitColumns(transaction, units, sql`shipment_id = ${shipmentId}`);
+}
+
+export function updateUnitsAsArchived(transaction, units, reason) {
+  return updateUnitColumns(
+    transaction,
+    units,
+    sql`archived_at = now(), archive_reason = ${reason}, shipment_id = NULL`,
+  );
+}
+
+export async function updateUnitTimestamps(transaction, units) {
+  await transaction.queryRows(sql`
+    UPDATE units SET updated_at = clock_timestamp() WHERE id = ANY(${units.map(({ id }) => id)})`);
+}
