@@ -1,0 +1,33 @@
+// Launches the Chromium that is installed on this computer.
+import { chromium } from 'playwright-core';
+import which from 'which';
+import { SetupError } from './setupError.js';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+// macOS installs applications outside PATH.
+const MACOS_EXECUTABLE_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+function findExecutable(commands) {
+  return commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+}
+
+/** Returns the executable at CHROMIUM_PATH or, when that is not set, the first one on PATH. Throws when there is none. */
+export function getChromiumPath() {
+  const { CHROMIUM_PATH } = process.env;
+  const commands = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...EXECUTABLE_NAMES, ...MACOS_EXECUTABLE_PATHS];
+  const executablePath = findExecutable(commands);
+  if (executablePath) return executablePath;
+
+  if (CHROMIUM_PATH) throw new SetupError(`Chromium was not found at CHROMIUM_PATH: ${CHROMIUM_PATH}`);
+  throw new SetupError(
+    `Chromium was not found on PATH as ${EXECUTABLE_NAMES.join(', ')}. Install it, or set CHROMIUM_PATH to its executable.`,
+  );
+}
+
+/** Returns a headless Playwright browser. `launchOptions` are passed to `chromium.launch`. */
+export async function launchChromium(launchOptions) {
+  return chromium.launch({ executablePath: getChromiumPath(), ...launchOptions });
+}

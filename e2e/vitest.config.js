@@ -1,0 +1,16 @@
+// Vitest configuration of the end-to-end tests.
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  root: fileURLToPath(new URL('..', import.meta.url)),
+  test: {
+    name: 'e2e',
+    include: ['e2e/*.test.js'],
+    // Metro and Chromium each use every core, so parallel test files would only cause timeouts.
+    fileParallelism: false,
+    testTimeout: 120_000,
+    hookTimeout: 600_000,
+    expect: { poll: { timeout: 15_000 } },
+  },
+});
