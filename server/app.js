@@ -1,6 +1,5 @@
 // Builds the Express application and the socket server from their dependencies.
 import express from 'express';
-import helmet from 'helmet';
 import { createDatabase } from './database/database.js';
 import { publishEvents } from './events/publisher.js';
 import { createSocketServer } from './events/socketServer.js';
@@ -9,18 +8,8 @@ import { createRouter } from './http/router.js';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { requireHttps } from './middleware/requireHttps.js';
+import { setSecurityHeaders } from './middleware/securityHeaders.js';
 import { routes } from './routes.js';
-
-// The API serves no pages. This policy stops a browser from running anything in a response, an uploaded file included.
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"], sandbox: [] },
-};
-
-function disableCaching(_request, response, next) {
-  response.set('Cache-Control', 'no-store');
-  next();
-}
 
 /**
  * Returns `{ app, socketServer }`. The caller creates an HTTP or HTTPS server for `app` and attaches `socketServer` to it.
@@ -34,7 +23,7 @@ export function createApp({ pool, mailer, mediaStore, logger, trustProxy = false
   const database = createDatabase({ pool, publishEvents: (events) => publishEvents(socketServer.io, events) });
   const socketServer = createSocketServer({ app, pool, database, logger, requiresHttps });
 
-  app.use(createRequestLogger(logger), helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }), disableCaching);
+  app.use(createRequestLogger(logger), setSecurityHeaders);
   if (requiresHttps) app.use(requireHttps);
   app.use(createRouter(routes, { database, mailer, mediaStore, rateLimiter: createRateLimiter(pool) }));
   app.use(rejectUnknownRoute, handleError);

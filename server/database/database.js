@@ -10,14 +10,15 @@ function getStatementName(text) {
 
 function createQueryMethods(client) {
   /** Pass `isPrepared: false` when the best plan depends on the values, as it does for a search pattern. */
-  async function queryRows({ text, values }, { isPrepared = true } = {}) {
-    const result = await client.query({ text, values, name: isPrepared ? getStatementName(text) : undefined });
+  async function queryRows({ text, values }, { isPrepared = true, timeoutMs } = {}) {
+    const name = isPrepared ? getStatementName(text) : undefined;
+    const result = await client.query({ text, values, name, query_timeout: timeoutMs });
     return result.rows;
   }
 
   /** Returns the first row, or undefined. */
-  async function queryRow(statement) {
-    const [row] = await queryRows(statement);
+  async function queryRow(statement, options) {
+    const [row] = await queryRows(statement, options);
     return row;
   }
 
@@ -33,7 +34,9 @@ export function createDatabase({ pool, publishEvents }) {
     try {
       await client.query('BEGIN');
       result = await operation({ ...createQueryMethods(client), addEvent: (event) => events.push(event) });
-      await client.query('COMMIT');
+      // PostgreSQL answers the COMMIT of a failed transaction with ROLLBACK, and no error.
+      const { command } = await client.query('COMMIT');
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back, because a statement in it failed');
     } catch (error) {
       // ROLLBACK fails only on a lost connection. Releasing with that error removes the client from the pool.
       await client.query('ROLLBACK').then(() => client.release(), client.release);

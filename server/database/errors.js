@@ -2,11 +2,14 @@
 import { ApiError, createFieldError } from '@cellhaul/domain';
 
 const UNIQUE_VIOLATION = '23505';
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE = /^(08|40|53|57)\w{3}$/;
-const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EHOSTUNREACH', 'ENOTFOUND', 'EPIPE', 'ETIMEDOUT'];
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention and
+// system error. 25006 is a write to a read-only server, as during a failover.
+const TRANSIENT_SQLSTATE = /^((08|40|53|57|58)\w{3}|25006)$/;
+const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
+const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EHOSTUNREACH', 'ENETUNREACH', 'EPIPE', 'ETIMEDOUT'];
 // pg gives these errors no code.
-const CONNECTION_ERROR_MESSAGE = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+const CONNECTION_ERROR_MESSAGE =
+  /^Connection terminated|^timeout exceeded when trying to connect|^Query read timeout|is not queryable$/;
 
 const ERROR_FACTORIES_BY_CONSTRAINT = {
   users_email_key: () => new ApiError('EMAIL_ALREADY_INVITED'),
@@ -25,6 +28,7 @@ export function translateDatabaseError(error) {
 
   const isUnavailable =
     TRANSIENT_SQLSTATE.test(error.code) ||
+    CONNECTION_SYSCALLS.includes(error.syscall) ||
     NETWORK_ERROR_CODES.includes(error.code) ||
     CONNECTION_ERROR_MESSAGE.test(error.message);
   return isUnavailable ? new ApiError('DATABASE_UNAVAILABLE') : null;

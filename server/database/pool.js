@@ -1,7 +1,12 @@
 // Creates the PostgreSQL connection pool, with column types parsed as the API returns them.
 import pg from 'pg';
 
+export const DEFAULT_POOL_SIZE = 20;
+
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+// A host that fails sends no TCP reset. This timeout frees the client of a lost database, and the locks of a lost server.
+const PEER_TIMEOUT_MS = 120_000;
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 
 const types = new pg.TypeOverrides();
@@ -10,12 +15,15 @@ types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
-export function createPool({ databaseUrl, poolSize = 20, logger }) {
+export function createPool({ databaseUrl, poolSize = DEFAULT_POOL_SIZE, logger }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    query_timeout: PEER_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: PEER_TIMEOUT_MS,
     types,
   });
 

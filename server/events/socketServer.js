@@ -4,6 +4,8 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { listValidSessions } from '../auth/queries.js';
 import { authenticateSession } from '../auth/sessions.js';
+import { setSecurityHeaders } from '../middleware/securityHeaders.js';
+import { createAdapterPool } from './adapterPool.js';
 import { applyRoleToSockets, getSessionRoom, getUserRoom } from './rooms.js';
 
 const SESSION_CHECK_INTERVAL_MS = 30_000;
@@ -16,11 +18,12 @@ function isSecureRequest(app, { socket, headers }) {
 }
 
 export function createSocketServer({ app, pool, database, logger, requiresHttps }) {
-  const logError = (error) => logger.warn({ err: error }, 'Socket server operation failed');
+  const logError = (error) => logger.warn({ reason: error.message || error.code }, 'Socket server operation failed');
+  const adapterPool = createAdapterPool(pool, logError);
   const io = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_SIZE_BYTES,
-    adapter: createAdapter(pool, { errorHandler: logError }),
+    adapter: createAdapter(adapterPool, { errorHandler: logError }),
     allowRequest: (request, callback) => callback('HTTPS is required', !requiresHttps || isSecureRequest(app, request)),
   });
 
@@ -56,11 +59,17 @@ export function createSocketServer({ app, pool, database, logger, requiresHttps 
 
   const sessionCheckTimer = setInterval(() => revalidateSessions().catch(logError), SESSION_CHECK_INTERVAL_MS);
 
+  function attachServer(httpServer) {
+    io.attach(httpServer).engine.use(setSecurityHeaders);
+    return io;
+  }
+
   /** Disconnects the sockets, then closes the attached HTTP server once its requests have finished. */
   async function closeServer() {
     clearInterval(sessionCheckTimer);
     await io.close();
+    await adapterPool.close();
   }
 
-  return { io, attach: (httpServer) => io.attach(httpServer), revalidateSessions, close: closeServer };
+  return { io, attach: attachServer, revalidateSessions, close: closeServer };
 }

@@ -1,5 +1,4 @@
 // Sends a stored file as an HTTP response.
-import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { ApiError } from '@cellhaul/domain';
 
@@ -13,9 +12,13 @@ export async function sendStream(response, stream) {
 }
 
 export async function sendStoredFile(response, { sha256, sizeBytes, contentType, fileName }, { mediaStore }) {
-  const fileHandle = await open(mediaStore.getFilePath(sha256)).catch((cause) => {
+  const fileHandle = await mediaStore.openFile(sha256);
+  const { size } = await fileHandle.stat();
+  if (size !== sizeBytes) {
+    await fileHandle.close();
+    const cause = new Error(`Stored file ${sha256} has ${size} bytes; expected ${sizeBytes}`);
     throw new ApiError('STORAGE_UNAVAILABLE', { cause });
-  });
+  }
   response.attachment(fileName).set({ 'Content-Type': contentType, 'Content-Length': sizeBytes });
   await sendStream(response, fileHandle.createReadStream());
 }

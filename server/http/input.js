@@ -5,12 +5,13 @@ import express from 'express';
 import multer from 'multer';
 import { z } from 'zod';
 
-const MAX_BODY_SIZE_BYTES = 1024 * 1024;
+export const MAX_BODY_SIZE_BYTES = 1024 * 1024;
 const MAX_MULTIPART_FIELD_COUNT = 20;
 
 const pathParametersSchema = z.record(z.string(), z.guid('The id in the address must be a UUID').toLowerCase());
 
-const readJsonBody = promisify(express.json({ limit: MAX_BODY_SIZE_BYTES }));
+// Every Content-Type is read as JSON. A skipped body would make a PATCH succeed and change nothing.
+const readJsonBody = promisify(express.json({ limit: MAX_BODY_SIZE_BYTES, type: () => true }));
 const readMultipartBody = promisify(
   multer({
     defParamCharset: 'utf8',
@@ -19,6 +20,7 @@ const readMultipartBody = promisify(
       files: 1,
       fields: MAX_MULTIPART_FIELD_COUNT,
       fieldSize: MAX_BODY_SIZE_BYTES,
+      fieldNestingDepth: 0,
     },
   }).single('file'),
 );

@@ -8,6 +8,9 @@ export const RATE_LIMITS = {
   trackingByShipment: { requestCount: 6000, windowSeconds: 60 },
 };
 
+// A client address comes from X-Forwarded-For, which can be longer than the key column.
+const MAX_KEY_LENGTH = 100;
+
 export function createRateLimiter(pool) {
   const limitersByName = new Map(
     Object.entries(RATE_LIMITS).map(([name, { requestCount, windowSeconds }]) => [
@@ -27,7 +30,7 @@ export function createRateLimiter(pool) {
   /** Throws a 429 error past the limit. It takes a pool connection, so call it outside a transaction. */
   async function countRequest(limitName, key) {
     try {
-      await limitersByName.get(limitName).consume(key);
+      await limitersByName.get(limitName).consume(String(key).slice(0, MAX_KEY_LENGTH));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new ApiError('RATE_LIMITED', { details: { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) } });

@@ -18,10 +18,13 @@ export function rejectUnknownRoute() {
 
 export function handleError(error, request, response, _next) {
   const apiError = toApiError(error);
+  response.locals.errorCode = apiError.code;
   if (apiError.status >= 500) request.log.error({ err: error }, 'Request failed');
   // Closing the connection is the only way to tell the client that a streamed response is incomplete.
   if (response.headersSent) return response.destroy();
 
   if (apiError.status === 429) response.set('Retry-After', String(apiError.details.retryAfterSeconds));
-  response.status(apiError.status).json(apiError);
+  // A download can fail after it has set its headers.
+  response.removeHeader('Content-Disposition');
+  response.status(apiError.status).type('json').json(apiError);
 }

@@ -16,7 +16,9 @@ export function createRequestLogger(logger) {
     // Headers and query strings are omitted: they hold session and tracking tokens.
     serializers: {
       req: (request) => ({ id: request.id, method: request.method, path: request.path, clientAddress: request.ip }),
-      res: (response) => ({ statusCode: response.statusCode, userId: response.req.userId }),
+      res: ({ statusCode, locals, req }) => ({ statusCode, errorCode: locals.errorCode, userId: req.userId }),
     },
+    // The error handler logs the real error. pino-http's own holds only the status code.
+    customErrorObject: (_request, _response, _error, { err, ...fields }) => fields,
   });
 }
