@@ -1,8 +1,11 @@
-// Applies the pending SQL migrations in server/migrations.
+// Lists and applies the pending SQL migrations in server/migrations.
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+const UNDEFINED_TABLE = '42P01';
 
 function discardMessage() {}
 
@@ -18,4 +21,21 @@ export async function applyMigrations(databaseUrl) {
     log: discardMessage,
   });
   return migrations.map(({ name }) => name);
+}
+
+async function listAppliedMigrations(pool) {
+  try {
+    const { rows } = await pool.query('SELECT name FROM migrations');
+    return rows.map(({ name }) => name);
+  } catch (error) {
+    if (error.code === UNDEFINED_TABLE) return [];
+    throw error;
+  }
+}
+
+/** Returns the names of the migrations that `applyMigrations` would apply. It changes nothing. */
+export async function listPendingMigrations(pool) {
+  const [fileNames, appliedNames] = await Promise.all([readdir(MIGRATION_DIRECTORY), listAppliedMigrations(pool)]);
+  const names = fileNames.filter((name) => /^\d.*\.sql$/.test(name)).map((name) => path.basename(name, '.sql'));
+  return names.filter((name) => !appliedNames.includes(name));
 }

@@ -7,3 +7,8 @@ export async function insertStoredFile(transaction, { sha256, sizeBytes, content
     VALUES (${sha256}, ${sizeBytes}, ${contentType}, ${thumbnail?.sha256})
     ON CONFLICT DO NOTHING`);
 }
+
+export async function listStoredFileHashes(database) {
+  const rows = await database.queryRows(sql`SELECT sha256 FROM stored_files ORDER BY sha256`);
+  return rows.map(({ sha256 }) => sha256);
+}
