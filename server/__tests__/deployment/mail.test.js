@@ -1,0 +1,34 @@
+// Tests the SMTP mailer against an SMTP server.
+import { expect, test } from 'vitest';
+import { createInvitationMessage } from '../../mail/messages.js';
+import { createSmtpMailer } from '../../mail/smtpMailer.js';
+import { startSmtpServer, startTcpProxy } from './support/network.js';
+
+const mailFrom = 'Cellhaul <cellhaul@example.com>';
+
+test('throws MAIL_UNAVAILABLE while SMTP is down, and sends once it is back', async () => {
+  const smtpServer = await startSmtpServer();
+  const proxy = await startTcpProxy(smtpServer.url);
+  const mailer = createSmtpMailer({ smtpUrl: proxy.url, mailFrom });
+  const message = { to: 'engineer@example.com', subject: 'Subject', text: 'Text' };
+
+  proxy.interrupt();
+  await expect(mailer.sendMail(message)).rejects.toMatchObject({ status: 503, code: 'MAIL_UNAVAILABLE' });
+
+  proxy.resume();
+  await mailer.sendMail(message);
+  expect(smtpServer.messages).toMatchObject([{ from: 'cellhaul@example.com', to: ['engineer@example.com'] }]);
+});
+
+test("keeps a user's name out of the headers and the envelope", async () => {
+  const smtpServer = await startSmtpServer();
+  const user = { email: 'engineer@example.com', name: 'Name\r\nBcc: other@example.com', role: 'engineer' };
+
+  await createSmtpMailer({ smtpUrl: smtpServer.url, mailFrom }).sendMail(
+    createInvitationMessage({ invitedUser: user, inviter: user }),
+  );
+
+  const [{ to, source }] = smtpServer.messages;
+  expect(to).toEqual(['engineer@example.com']);
+  expect(source.split('\r\n\r\n')[0]).not.toContain('other@example.com');
+});
