@@ -1,7 +1,7 @@
 // Launches the Chromium that is installed on this computer.
+import { CommandError } from '@cellhaul/server/scripts/command.js';
 import { chromium } from 'playwright-core';
 import which from 'which';
-import { SetupError } from './setupError.js';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
 // macOS installs applications outside PATH.
@@ -21,8 +21,8 @@ export function getChromiumPath() {
   const executablePath = findExecutable(commands);
   if (executablePath) return executablePath;
 
-  if (CHROMIUM_PATH) throw new SetupError(`Chromium was not found at CHROMIUM_PATH: ${CHROMIUM_PATH}`);
-  throw new SetupError(
+  if (CHROMIUM_PATH) throw new CommandError(`Chromium was not found at CHROMIUM_PATH: ${CHROMIUM_PATH}`);
+  throw new CommandError(
     `Chromium was not found on PATH as ${EXECUTABLE_NAMES.join(', ')}. Install it, or set CHROMIUM_PATH to its executable.`,
   );
 }

@@ -1,0 +1,77 @@
+// The steps of a batch's delivery by road: from the warehouse after a voyage, and otherwise direct from the factory.
+import { getStageRange } from '@cellhaul/domain';
+import { advanceUnit, completeStage, listItemKeys, updateEntry } from '../checklists.js';
+import { DOMESTIC_FACTORY, WAREHOUSE } from '../locations.js';
+import { addCheckpoint, createShipment, deliverShipment } from './shipments.js';
+
+const ARRIVAL_DAY_INDEX = 43;
+const DIRECT_ARRIVAL_DAY_INDEX = 8;
+const DIRECT_DELIVERY_REASON = 'Delivered direct by road';
+
+export function getArrivalDayIndex(batch) {
+  return batch.voyage ? ARRIVAL_DAY_INDEX : DIRECT_ARRIVAL_DAY_INDEX;
+}
+
+function getOrigin(batch) {
+  return batch.voyage ? WAREHOUSE : DOMESTIC_FACTORY;
+}
+
+function createDelivery(demo, batch, reference) {
+  const route = { origin: getOrigin(batch).location, destination: batch.site.name, destinationSiteId: batch.siteId };
+  return createShipment(demo, { batch, reference, ...route, etaDayIndex: getArrivalDayIndex(batch) });
+}
+
+async function dispatchFromFactory(demo, unit) {
+  const login = 'warehouse';
+  await advanceUnit(demo, { login, unit, stage: 'Packed', note: DIRECT_DELIVERY_REASON });
+  for (const stage of getStageRange('InTransit', 'WarehouseStored')) {
+    for (const itemKey of listItemKeys(demo, stage)) {
+      await updateEntry(demo, { login, unit, itemKey, notApplicableReason: DIRECT_DELIVERY_REASON });
+    }
+    await advanceUnit(demo, { login, unit, stage });
+  }
+}
+
+export function planDeliverySteps(demo, batch) {
+  if (!batch.delivery) return [];
+  const { units, site } = batch;
+  const { reference, engineer, assignedUnitCount = units.length } = batch.delivery;
+
+  async function bookDelivery() {
+    await createDelivery(demo, batch, reference);
+    const engineerId = demo.users[engineer].id;
+    for (const unit of units.slice(0, assignedUnitCount)) {
+      await demo.callRoute('operations', 'PUT /units/:unitId/assignment', { unitId: unit.id, engineerId });
+    }
+  }
+
+  async function dispatchUnits() {
+    if (batch.voyage) await completeStage(demo, { login: 'warehouse', units, stage: 'WarehouseStored' });
+    else for (const unit of units) await dispatchFromFactory(demo, unit);
+  }
+
+  function recordDeparture() {
+    return addCheckpoint(demo, { reference, ...getOrigin(batch), note: 'Loaded on low-loaders, lashings checked' });
+  }
+
+  async function receiveUnits() {
+    const destination = { location: site.name, latitude: site.latitude, longitude: site.longitude };
+    await deliverShipment(demo, { reference, destination, login: engineer, units });
+    await completeStage(demo, { login: engineer, units, stage: 'Dispatched' });
+  }
+
+  const dailyActions = [bookDelivery, dispatchUnits, recordDeparture, receiveUnits];
+  const firstDayIndex = getArrivalDayIndex(batch) - dailyActions.length + 1;
+  return dailyActions.map((run, index) => ({ dayIndex: firstDayIndex + index, run }));
+}
+
+export function planCancelledDeliverySteps(demo, batch) {
+  if (!batch.cancelledDelivery) return [];
+  const { reference } = batch.cancelledDelivery;
+  const note = 'The grid connection is delayed, so the units stay in the warehouse';
+  const cancellation = { reference, ...WAREHOUSE, status: 'Cancelled', note };
+  return [
+    { dayIndex: ARRIVAL_DAY_INDEX - 2, run: () => createDelivery(demo, batch, reference) },
+    { dayIndex: ARRIVAL_DAY_INDEX - 1, run: () => addCheckpoint(demo, cancellation) },
+  ];
+}
