@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     name: 'e2e',
     include: ['e2e/*.test.js'],
+    setupFiles: ['e2e/support/setup.js'],
     // Metro and Chromium each use every core, so parallel test files would only cause timeouts.
     fileParallelism: false,
     testTimeout: 120_000,
