@@ -1,5 +1,5 @@
 // How an update changes a checklist entry. The server stores the result; the app shows it while the update is queued.
-import { canMarkNotApplicable, createItemSnapshot, isItemComplete } from './checklists.js';
+import { canMarkNotApplicable, createItemSnapshot, getEffectiveItem, hasResult, isItemComplete } from './checklists.js';
 import { ApiError, createFieldError } from './errors.js';
 import { canFillChecklist } from './permissions.js';
 import { hasLeftStage } from './stages.js';
@@ -13,9 +13,21 @@ const EMPTY_ENTRY = {
   photoUrls: [],
 };
 
-/** A complete entry keeps its snapshot. Any other is updated against the current template. */
-function getSnapshotForUpdate(templateItem, entry) {
-  return entry && isItemComplete(templateItem, entry) ? entry.item : createItemSnapshot(templateItem);
+/** Whether `update` adds a reading that counts: one that `entry` lacks, and that none of its readings postdates. */
+function hasLatestReading(entry, { measuredValue, readingId, at }) {
+  if (measuredValue == null) return false;
+  return !entry.readings.some((reading) => reading.id === readingId || Date.parse(reading.at) > Date.parse(at));
+}
+
+/**
+ * A complete entry keeps its snapshot. So does one with a reading until it is retested, so that a template edit never
+ * turns a failed reading into a pass. Any other entry is updated against the current template.
+ */
+function getSnapshotForUpdate({ templateItem, entry, update }) {
+  const isRetest = entry && templateItem.measurement && hasLatestReading(entry, update);
+  const hasReading = (update.measuredValue ?? entry?.measuredValue) != null;
+  const isSnapshotKept = isItemComplete(templateItem, entry) || (hasReading && !isRetest);
+  return createItemSnapshot(isSnapshotKept ? getEffectiveItem(templateItem, entry) : templateItem);
 }
 
 function isEvidenceRemoved(entry, update) {
@@ -29,7 +41,7 @@ function isEvidenceRemoved(entry, update) {
 export function findEntryUpdateRefusal({ user, unit, templateItem, entry, update }) {
   if (!canFillChecklist(user, templateItem.stage)) return new ApiError('CHECKLIST_FORBIDDEN');
 
-  const item = getSnapshotForUpdate(templateItem, entry);
+  const item = getSnapshotForUpdate({ templateItem, entry, update });
   if (update.notApplicableReason && !canMarkNotApplicable(item)) return new ApiError('NOT_APPLICABLE_REFUSED');
   if (update.measuredValue != null && !item.measurement) {
     return createFieldError({ measuredValue: "This item doesn't take a reading" });
@@ -56,18 +68,9 @@ function insertReading(readings, reading) {
 export function applyEntryUpdate({ user, templateItem, entry, update }) {
   const { done, note, notApplicableReason, measuredValue, readingId, at } = update;
   const attribution = { byUserId: user.id, byUserName: user.name, at };
-  const updatedEntry = {
-    ...EMPTY_ENTRY,
-    ...entry,
-    itemId: templateItem.id,
-    stage: templateItem.stage,
-    item: getSnapshotForUpdate(templateItem, entry),
-  };
-
-  // A later note or photo does not replace the name and time of the person who recorded the result.
-  const hasResult = updatedEntry.done || updatedEntry.notApplicableReason !== null;
-  const isResultSent = done !== undefined || notApplicableReason !== undefined || measuredValue != null;
-  if (isResultSent || !hasResult) Object.assign(updatedEntry, attribution);
+  const item = getSnapshotForUpdate({ templateItem, entry, update });
+  const oldEntry = { ...EMPTY_ENTRY, ...entry };
+  const updatedEntry = { ...oldEntry, itemId: templateItem.id, stage: templateItem.stage, item };
 
   if (note !== undefined) updatedEntry.note = note;
   if (done !== undefined) updatedEntry.done = done;
@@ -75,9 +78,15 @@ export function applyEntryUpdate({ user, templateItem, entry, update }) {
   if (notApplicableReason !== undefined) updatedEntry.notApplicableReason = notApplicableReason;
   if (notApplicableReason) updatedEntry.done = false;
   if (measuredValue != null) {
-    const reading = { id: readingId, value: measuredValue, ...attribution };
+    const reading = { id: readingId, value: measuredValue, measurement: item.measurement, ...attribution };
     updatedEntry.readings = insertReading(updatedEntry.readings, reading);
     updatedEntry.measuredValue = updatedEntry.readings.at(-1).value;
   }
-  return updatedEntry;
+
+  // A note, a photo or a repeated tick does not replace the name and time of the person who recorded the result.
+  const isResultChanged =
+    updatedEntry.done !== oldEntry.done ||
+    updatedEntry.notApplicableReason !== oldEntry.notApplicableReason ||
+    hasLatestReading(oldEntry, update);
+  return isResultChanged || !hasResult(oldEntry) ? { ...updatedEntry, ...attribution } : updatedEntry;
 }

@@ -24,10 +24,14 @@ export function createItemSnapshot({ text, photoRequired, measurement, allowsNot
   return { text, photoRequired, measurement, allowsNotApplicable };
 }
 
+/** Whether `entry` holds a tick, a "not applicable" or a reading, rather than only a note or photos. */
+export function hasResult(entry) {
+  return Boolean(entry?.done || entry?.notApplicableReason) || entry?.measuredValue != null;
+}
+
 /** Returns `templateItem` with the text and requirements that applied when the result in `entry` was recorded. */
 export function getEffectiveItem(templateItem, entry) {
-  const hasResult = entry?.done || entry?.notApplicableReason || entry?.measuredValue != null;
-  return hasResult ? { ...templateItem, ...entry.item } : templateItem;
+  return hasResult(entry) ? { ...templateItem, ...entry.item } : templateItem;
 }
 
 /** Returns what the item lacks: any of 'failedReading', 'missingReading', 'missingPhoto' and 'notTicked'. */

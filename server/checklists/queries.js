@@ -5,7 +5,8 @@ import { buildAscendingCursorCondition, createPage } from '../database/paginatio
 import { selectPhotoUrls } from '../photos/queries.js';
 
 const READINGS = sql`
-  SELECT id, value, by_user_id AS "byUserId", ${selectUserName(sql`by_user_id`)} AS "byUserName", to_iso_time(at) AS at
+  SELECT id, value, measurement, by_user_id AS "byUserId", ${selectUserName(sql`by_user_id`)} AS "byUserName",
+         to_iso_time(at) AS at
   FROM checklist_readings AS readings
   WHERE entry_id = entries.id AND entries.measured_value IS NOT NULL
   ORDER BY readings.at, sequence`;
@@ -62,10 +63,10 @@ export async function upsertEntries(transaction, entries) {
         measured_value = excluded.measured_value, by_user_id = excluded.by_user_id, at = excluded.at`);
 }
 
-export async function insertReading(transaction, { id, entryId, value, byUserId, at }) {
+export async function insertReading(transaction, { id, entryId, value, measurement, byUserId, at }) {
   await transaction.queryRows(sql`
-    INSERT INTO checklist_readings (id, entry_id, value, by_user_id, at)
-    VALUES (${id}, ${entryId}, ${value}, ${byUserId}, ${at})`);
+    INSERT INTO checklist_readings (id, entry_id, value, measurement, by_user_id, at)
+    VALUES (${id}, ${entryId}, ${value}, ${measurement}, ${byUserId}, ${at})`);
 }
 
 /** Turns the entries of each unit's current stage into history. */

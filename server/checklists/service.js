@@ -50,7 +50,7 @@ export async function updateEntry(transaction, { user, unitId, itemId, readingId
 
   const [updatedEntry] = await saveEntryChanges(transaction, { user, changes: [change] });
   if (fields.measuredValue != null) {
-    const reading = { id: readingId, value: fields.measuredValue, byUserId: user.id, at: fields.at };
+    const reading = updatedEntry.readings.find(({ id }) => id === readingId);
     await insertReading(transaction, { ...reading, entryId: updatedEntry.id });
   }
   return updatedEntry;

@@ -46,6 +46,8 @@ CREATE TABLE checklist_readings (
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   entry_id uuid NOT NULL REFERENCES checklist_entries,
   value double precision NOT NULL,
+  -- The unit symbol and limits that applied to this reading. A retest can be taken under others.
+  measurement jsonb NOT NULL,
   by_user_id uuid NOT NULL REFERENCES users,
   at timestamptz NOT NULL,
   recorded_at timestamptz NOT NULL DEFAULT now()
