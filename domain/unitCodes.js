@@ -26,8 +26,10 @@ export function resolveScannedUnit(payload, unitsByCodeKey) {
   if (exactMatch) return exactMatch;
 
   const label = parseScanPayload(payload);
-  const serialMatch = label.serial && unitsByCodeKey.get(getCodeKey(label.serial));
-  if (!serialMatch) return null;
+  const serialKey = label.serial && getCodeKey(label.serial);
+  const serialMatch = unitsByCodeKey.get(serialKey);
+  // The map also holds qrCodes, and a sticker's number can equal the serial of another product.
+  if (!serialMatch || getCodeKey(serialMatch.serial) !== serialKey) return null;
 
   // Two manufacturers can issue the same serial; their GTINs distinguish the products.
   const unitGtin = parseScanPayload(serialMatch.qrCode).gtin;
