@@ -1,7 +1,7 @@
 // Input schemas for units and their stage changes.
 import { z } from 'zod';
 import { isUnitLabel } from '../labels/index.js';
-import { MAX_CODE_LENGTH, MAX_NOTE_LENGTH } from '../limits.js';
+import { MAX_CODE_LENGTH, MAX_NOTE_LENGTH, SERIAL_PATTERN } from '../limits.js';
 import {
   createBooleanSchema,
   createDateSchema,
@@ -29,7 +29,7 @@ export const serialSchema = z
   .string('Enter the serial number')
   .trim()
   .min(1, { error: 'Enter the serial number', abort: true })
-  .regex(/^[A-Za-z0-9-]{4,40}$/, 'A serial number has 4 to 40 letters, digits and dashes');
+  .regex(SERIAL_PATTERN, 'A serial number has 4 to 40 letters, digits and dashes');
 
 export const unitSchema = z.object({
   serial: serialSchema,
