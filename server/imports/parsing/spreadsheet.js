@@ -1,0 +1,33 @@
+// Parses an uploaded spreadsheet into records. It reads nothing from the database.
+import { ApiError } from '@cellhaul/domain';
+import { assertRequestedMapping, mapColumns } from './columnMapping.js';
+import { parseRecords } from './records.js';
+import { readSheet } from './sheet.js';
+import { findTable, toHeader } from './table.js';
+
+/**
+ * Returns `{ records, errors, preview }`; `preview` holds the response fields that describe the file.
+ * `kind` is a key of IMPORT_KINDS, and `options` are the request's parsed text fields.
+ */
+export async function parseSpreadsheet({ kind, bytes, options }) {
+  const requestedMapping = Object.fromEntries(
+    Object.entries(options.columnMapping).map(([fieldName, header]) => [fieldName, header && toHeader(header)]),
+  );
+  const countKnownHeaders = (cells) =>
+    Object.keys(mapColumns({ kind, headers: cells.map(toHeader), requestedMapping })).length;
+
+  const { rows, sheetName, sheetNames } = await readSheet(bytes, { sheetName: options.sheetName, countKnownHeaders });
+  // An empty sheet among others is not an error, because the preview must still offer those.
+  if (rows.length === 0 && sheetNames.length <= 1) {
+    throw new ApiError('UNREADABLE_SPREADSHEET', { message: 'The file is empty' });
+  }
+
+  const table = findTable(rows, countKnownHeaders);
+  const headers = [...table.columnIndexesByHeader.keys()];
+  assertRequestedMapping({ kind, headers, requestedMapping });
+  const columnMapping = mapColumns({ kind, headers, requestedMapping });
+
+  const { records, errors, ...recordPreview } = parseRecords({ kind, table, columnMapping, options });
+  const preview = { sheetName, sheetNames, headers, columnMapping, rowCount: table.dataRows.length, ...recordPreview };
+  return { records, errors, preview };
+}

@@ -1,0 +1,85 @@
+// Finds the table in a sheet: its headers and its data rows, without titles, repeated headers and totals.
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError, MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from '@cellhaul/domain';
+import { findRatingUnit } from './ratingUnits.js';
+import { HEADER_SEARCH_ROW_COUNT, isFilled } from './rows.js';
+
+const TOTALS_LABEL = /^((grand |sub-?)?totals?|summe|gesamt|合计|总计):?$/i;
+
+/** A header is shown to the user and sent back in `columnMapping`, so it is one short line. */
+export function toHeader(cell) {
+  const line = String(cell).replace(/[\s\p{Cc}]+/gu, ' ');
+  return line.slice(0, MAX_NAME_LENGTH).toWellFormed().trim();
+}
+
+function hasDigit(cell) {
+  return /\d/.test(cell);
+}
+
+function countFilledCells({ cells }) {
+  return cells.filter(isFilled).length;
+}
+
+function isUnitOnly(cell) {
+  const unit = findRatingUnit(cell);
+  // "VA" and "W" alone are also a state and a region.
+  return unit !== null && /^[kmg]|h$/i.test(unit.symbol) && !/\p{L}/u.test(unit.remainder);
+}
+
+/** Whether the row only states the units of the columns, as in "-, -, MWh, MW". */
+function isUnitsRow({ cells }) {
+  return !cells.some(hasDigit) && cells.some(isUnitOnly);
+}
+
+// "Total" is a valid serial, so with default values such a row would register a unit.
+function isTotalsRow({ cells }) {
+  const labelIndex = cells.findIndex(isFilled);
+  return TOTALS_LABEL.test(cells[labelIndex]) && cells.slice(labelIndex + 1).every((cell) => /^(-?\d|$)/.test(cell));
+}
+
+/**
+ * Returns `{ row, isHeader }` for the table's first row. A title is narrower than the table; of the other rows, the
+ * first with the most known headers is the header. With no known header, a row that is mostly numbers is data.
+ */
+function findFirstRow(rows, countKnownHeaders) {
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const tableWidth = Math.max(...topRows.map(countFilledCells));
+  const [{ row, knownHeaderCount }] = topRows
+    .map((topRow) => ({ row: topRow, knownHeaderCount: countKnownHeaders(topRow.cells) }))
+    .filter((candidate) => candidate.knownHeaderCount > 1 || countFilledCells(candidate.row) >= tableWidth / 2)
+    .sort((first, second) => second.knownHeaderCount - first.knownHeaderCount);
+  return { row, isHeader: knownHeaderCount > 0 || row.cells.filter(hasDigit).length <= countFilledCells(row) / 2 };
+}
+
+/** Returns a Map from each column's distinct header to its index. */
+function indexColumns({ headerCells, unitCells, columnCount }) {
+  const columnIndexesByHeader = new Map();
+  for (let index = 0; index < columnCount; index += 1) {
+    const unit = findRatingUnit(unitCells[index] ?? '');
+    let header = toHeader(headerCells[index] ?? '') || `Column ${index + 1}`;
+    if (unit && !findRatingUnit(header)) header += ` (${unit.symbol})`;
+    while (columnIndexesByHeader.has(header)) header += ` (column ${index + 1})`;
+    columnIndexesByHeader.set(header, index);
+  }
+  return columnIndexesByHeader;
+}
+
+/** Returns `{ firstRowNumber, columnIndexesByHeader, dataRows }`. */
+export function findTable(rows, countKnownHeaders) {
+  if (rows.length === 0) return { firstRowNumber: 1, columnIndexesByHeader: new Map(), dataRows: [] };
+
+  const { row: firstRow, isHeader } = findFirstRow(rows, countKnownHeaders);
+  const remainingRows = rows.slice(rows.indexOf(firstRow));
+  const headerRow = isHeader ? remainingRows.shift() : { cells: [] };
+  const unitCells = remainingRows.length > 0 && isUnitsRow(remainingRows[0]) ? remainingRows.shift().cells : [];
+
+  const isRepeatedHeader = ({ cells }) => isDeepStrictEqual(cells, headerRow.cells);
+  const dataRows = remainingRows.filter((row) => !isRepeatedHeader(row) && !isTotalsRow(row));
+  if (dataRows.length > MAX_IMPORT_ROW_COUNT) throw new ApiError('TOO_MANY_ROWS');
+
+  // In a CSV file, a cell beyond the header's last field is a stray delimiter, not a column.
+  const widestCount = dataRows.reduce((count, { cells }) => Math.max(count, cells.length), headerRow.cells.length);
+  const columnCount = Math.min(widestCount, headerRow.fieldCount ?? Infinity);
+  const columnIndexesByHeader = indexColumns({ headerCells: headerRow.cells, unitCells, columnCount });
+  return { firstRowNumber: firstRow.rowNumber, columnIndexesByHeader, dataRows };
+}
