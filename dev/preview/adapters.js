@@ -58,6 +58,7 @@ export async function createBrowserAdapters({ apiUrl }) {
     storage,
     files: await createFiles(),
     camera,
+    imageCache: { clearImages: noop },
     imagePicker,
     documentPicker,
     printer: createPrinter(apiUrl),

@@ -1,0 +1,1 @@
+export { ShipmentListScreen as default } from '../../../screens/ShipmentListScreen.js';

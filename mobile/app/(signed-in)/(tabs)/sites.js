@@ -1,0 +1,1 @@
+export { SiteListScreen as default } from '../../../screens/SiteListScreen.js';

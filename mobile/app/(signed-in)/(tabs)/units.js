@@ -1,0 +1,1 @@
+export { UnitListScreen as default } from '../../../screens/UnitListScreen.js';

@@ -1,0 +1,1 @@
+export { AddCheckpointScreen as default } from '../../../../screens/AddCheckpointScreen.js';

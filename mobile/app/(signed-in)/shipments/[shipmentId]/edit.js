@@ -1,0 +1,1 @@
+export { EditShipmentScreen as default } from '../../../../screens/EditShipmentScreen.js';

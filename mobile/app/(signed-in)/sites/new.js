@@ -1,0 +1,1 @@
+export { CreateSiteScreen as default } from '../../../screens/CreateSiteScreen.js';

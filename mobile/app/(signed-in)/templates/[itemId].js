@@ -1,0 +1,1 @@
+export { EditTemplateItemScreen as default } from '../../../screens/EditTemplateItemScreen.js';

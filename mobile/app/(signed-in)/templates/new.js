@@ -1,0 +1,1 @@
+export { AddTemplateItemScreen as default } from '../../../screens/AddTemplateItemScreen.js';

@@ -1,0 +1,1 @@
+export { AuditTrailScreen as default } from '../../../../screens/AuditTrailScreen.js';

@@ -1,0 +1,1 @@
+export { DefectScreen as default } from '../../../../../screens/DefectScreen.js';

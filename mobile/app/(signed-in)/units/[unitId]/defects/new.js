@@ -1,0 +1,1 @@
+export { ReportDefectScreen as default } from '../../../../../screens/ReportDefectScreen.js';

@@ -1,0 +1,1 @@
+export { UnitDetailScreen as default } from '../../../../screens/UnitDetailScreen.js';

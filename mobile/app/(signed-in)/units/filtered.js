@@ -1,0 +1,1 @@
+export { FilteredUnitListScreen as default } from '../../../screens/UnitListScreen.js';

@@ -1,0 +1,1 @@
+export { RegisterUnitScreen as default } from '../../../screens/RegisterUnitScreen.js';

@@ -1,0 +1,55 @@
+// What has been recorded for a checklist item: readings, latest first, the note and the photos.
+import { isWithinLimits } from '@cellhaul/domain';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/design.js';
+import { checklistText, readingText } from '../../locales/checklists.js';
+import { formatDateTime, formatQuantity, joinDetails } from '../../utils/formatting.js';
+import { PhotoStrip } from '../photos/PhotoStrip.js';
+import { Badge, BadgeRow } from '../ui/Badge.js';
+import { Text } from '../ui/Text.js';
+
+function Reading({ reading, measurement, isLatest, hasAttribution }) {
+  const limits = readingText.limits(measurement);
+  const result = isWithinLimits(reading.value, measurement)
+    ? { label: readingText.passed, tone: 'success', icon: 'checkmark' }
+    : { label: readingText.failed, tone: 'danger', icon: 'close' };
+  const attribution = hasAttribution && joinDetails(reading.byUserName, formatDateTime(reading.at));
+
+  return (
+    <BadgeRow>
+      <Text variant={isLatest ? 'screenTitle' : 'body'} isSecondary={!isLatest}>
+        {formatQuantity(reading.value, measurement.unitSymbol)}
+      </Text>
+      {limits && <Badge {...result} />}
+      <Text variant="caption" isSecondary>
+        {joinDetails(isLatest && limits, attribution)}
+      </Text>
+    </BadgeRow>
+  );
+}
+
+export function EntryEvidence({ entry, onRemovePhoto }) {
+  const { readings, note, notApplicableReason, photoUrls } = entry;
+  if (readings.length + photoUrls.length === 0 && !note && !notApplicableReason) return null;
+
+  return (
+    <View style={styles.evidence}>
+      {[...readings].reverse().map((reading, index) => (
+        <Reading
+          key={reading.id}
+          reading={reading}
+          measurement={reading.measurement ?? entry.item.measurement}
+          isLatest={index === 0}
+          hasAttribution={readings.length > 1}
+        />
+      ))}
+      {notApplicableReason && <Text variant="detail">{`${checklistText.notApplicable}: ${notApplicableReason}`}</Text>}
+      {note && <Text variant="detail">{note}</Text>}
+      <PhotoStrip photoUrls={photoUrls} onRemove={onRemovePhoto} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  evidence: { gap: SPACING.small, paddingLeft: 60, paddingRight: SPACING.gutter, paddingBottom: SPACING.gutter },
+});

@@ -1,0 +1,73 @@
+// The actions on a checklist item: buttons for what it still needs, and a menu for the rest.
+import { canMarkNotApplicable } from '@cellhaul/domain';
+import { router } from 'expo-router';
+import { useTask } from '../../hooks/queries.js';
+import { useSheet } from '../../hooks/sheets.js';
+import { checklistText, photoText, readingText } from '../../locales/checklists.js';
+import { defectText } from '../../locales/defects.js';
+import { MenuSheet } from '../feedback/MenuSheet.js';
+import { ReasonSheet } from '../forms/ReasonSheet.js';
+import { NoteSheet } from './NoteSheet.js';
+import { ReadingSheet } from './ReadingSheet.js';
+
+export function useItemActions({ unitId, row: { item, entry, problems }, mutations, canRemove }) {
+  const { sheet, openSheet } = useSheet();
+  const updateEntry = (update) => mutations.updateEntry(item, update);
+  const photoCapture = useTask((source) => mutations.addPhotos(item, source));
+  const waiverRemoval = useTask(() => updateEntry({ notApplicableReason: null }));
+  const isWaived = Boolean(entry?.notApplicableReason);
+
+  function openWaiverSheet() {
+    openSheet(ReasonSheet, {
+      title: checklistText.notApplicable,
+      message: item.text,
+      submitLabel: checklistText.markNotApplicable,
+      onSubmit: (notApplicableReason) => updateEntry({ notApplicableReason }),
+    });
+  }
+
+  const readingAction = {
+    title: entry?.measuredValue == null ? readingText.add : readingText.retest,
+    icon: 'speedometer',
+    onPress: () => openSheet(ReadingSheet, { item, onSave: updateEntry }),
+  };
+  const cameraAction = { title: photoText.takePhoto, icon: 'camera', onPress: () => photoCapture.run('camera') };
+  const defectAction = {
+    title: defectText.report,
+    icon: 'warning',
+    tone: 'danger',
+    onPress: () => router.push(`/units/${unitId}/defects/new?itemId=${item.id}`),
+  };
+
+  const choices = [
+    {
+      title: entry?.note ? checklistText.editNote : checklistText.addNote,
+      icon: 'create',
+      onPress: () => openSheet(NoteSheet, { item, note: entry?.note, canRemove, onSave: updateEntry }),
+    },
+    item.measurement && readingAction,
+    cameraAction,
+    { title: photoText.chooseFromLibrary, icon: 'images', onPress: () => photoCapture.run('library') },
+    canMarkNotApplicable(item) &&
+      !isWaived &&
+      !entry?.done && { title: checklistText.notApplicable, icon: 'remove-circle', onPress: openWaiverSheet },
+    isWaived && canRemove && { title: checklistText.markApplicable, icon: 'arrow-undo', onPress: waiverRemoval.run },
+    defectAction,
+  ];
+
+  const actionsByProblem = {
+    failedReading: [readingAction, defectAction],
+    missingReading: [readingAction],
+    missingPhoto: [{ ...cameraAction, isLoading: photoCapture.isRunning }],
+    notTicked: [],
+  };
+  const buttons = problems
+    .flatMap((problem) => actionsByProblem[problem])
+    .map(({ title, ...action }) => ({ label: title, tone: 'accent', ...action }));
+
+  return {
+    buttons,
+    sheet,
+    openMenu: () => openSheet(MenuSheet, { title: checklistText.itemTitle, message: item.text, choices }),
+  };
+}

@@ -1,0 +1,30 @@
+// A brief message above the tab bar, with an optional action.
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { RADII, SPACING } from '../../constants/design.js';
+
+const MINIMUM_DURATION_MS = 2500;
+const DURATION_PER_CHARACTER_MS = 70;
+const DURATION_WITH_ACTION_MS = 7000;
+
+export function Toast({ message, action, onDismiss }) {
+  const readingTimeMs = Math.max(MINIMUM_DURATION_MS, message.length * DURATION_PER_CHARACTER_MS);
+  return (
+    <Snackbar
+      visible
+      duration={action ? DURATION_WITH_ACTION_MS : readingTimeMs}
+      action={action && { label: action.label, onPress: () => action.onPress() }}
+      onDismiss={onDismiss}
+      pointerEvents={action ? 'auto' : 'none'}
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: 76, alignItems: 'center' },
+  toast: { maxWidth: 520, marginHorizontal: SPACING.gutter, borderRadius: RADII.button },
+});

@@ -1,0 +1,49 @@
+// A screen that holds one form. Leaving it with unsaved changes asks first.
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useFeedback } from '../../contexts/FeedbackContext.js';
+import { useDiscardConfirmation, useSubmit } from '../../hooks/forms.js';
+import { commonText } from '../../locales/common.js';
+import { navigateBack } from '../../utils/navigation.js';
+import { Screen } from '../layout/Screen.js';
+import { ScrollContent } from '../layout/ScrollContent.js';
+import { SubmitButton } from './SubmitButton.js';
+
+/**
+ * `onSubmit(values, changes)` saves, or resolves false to stay on the form. `changes` has only the edited fields, so
+ * that saving them does not overwrite what someone else changed meanwhile. `onSaved(result)` then leaves the screen;
+ * by default it confirms and goes back.
+ */
+export function FormScreen({ title, form, submitLabel = commonText.save, onSubmit, onSaved, children }) {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
+  const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const isSaved = useRef(false);
+
+  async function saveValues(values) {
+    const changes = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+    const result = await onSubmit(values, changes);
+    if (result === false || !navigation.isFocused()) return;
+
+    isSaved.current = true;
+    if (onSaved) return onSaved(result);
+    showSuccess(commonText.saved);
+    navigateBack();
+  }
+  const submitForm = useSubmit(form, saveValues);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return (
+    <Screen title={title} footer={<SubmitButton form={form} label={submitLabel} onPress={submitForm} />}>
+      <ScrollContent>
+        <FormProvider {...form}>{children}</FormProvider>
+      </ScrollContent>
+    </Screen>
+  );
+}

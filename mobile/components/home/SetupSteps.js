@@ -1,0 +1,29 @@
+// Leads the first users of an empty project through the steps that their role allows.
+import { hasPermission } from '@cellhaul/domain';
+import { router } from 'expo-router';
+import { useCurrentUser } from '../../contexts/UserContext.js';
+import { homeText } from '../../locales/home.js';
+import { unitListText } from '../../locales/units.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { Row } from '../ui/Row.js';
+import { Section } from '../ui/Section.js';
+
+const STEPS = [
+  { name: 'invite', permission: 'inviteUsers', icon: 'people', path: '/users/new' },
+  { name: 'addSite', permission: 'manageSites', icon: 'location', path: '/sites/new' },
+  { name: 'register', permission: 'registerUnits', icon: 'scan', path: '/units/new' },
+];
+
+export function SetupSteps() {
+  const user = useCurrentUser();
+  return (
+    <>
+      <Section title={homeText.setupTitle}>
+        {STEPS.filter(({ permission }) => hasPermission(user, permission)).map(({ name, icon, path }) => (
+          <Row key={name} {...homeText.setupSteps[name]} icon={icon} tone="accent" onPress={() => router.push(path)} />
+        ))}
+      </Section>
+      <EmptyState icon="stats-chart" title={unitListText.empty} message={homeText.emptyHint} />
+    </>
+  );
+}

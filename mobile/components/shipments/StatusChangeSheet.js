@@ -1,0 +1,76 @@
+// Confirms a status change: which units will move, which will not, and what is open on their checklists.
+import { getStatusChangeEffect, isShipmentActive, STAGE_NAMES } from '@cellhaul/domain';
+import { useTask } from '../../hooks/queries.js';
+import { useTemplateItems } from '../../hooks/templates.js';
+import { formatCount } from '../../locales/common.js';
+import { statusChangeText } from '../../locales/shipments.js';
+import { groupItems } from '../../utils/collections.js';
+import { Sheet } from '../feedback/Sheet.js';
+import { Button } from '../ui/Button.js';
+import { Notice } from '../ui/Notice.js';
+import { Row } from '../ui/Row.js';
+import { Section } from '../ui/Section.js';
+import { getStageStyle } from '../units/StageBadge.js';
+import { ShipmentWarnings } from './ShipmentWarnings.js';
+
+function UnitsByStage({ title, units }) {
+  return (
+    <Section title={title}>
+      {groupItems(units, ({ stage }) => stage).map(([stage, stageUnits]) => (
+        <Row
+          key={stage}
+          {...getStageStyle(stage)}
+          title={statusChangeText.nowAt(STAGE_NAMES[stage])}
+          detail={stageUnits.map(({ serial }) => serial).join(', ')}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function OpenItems({ units }) {
+  const { data: templateItems = [] } = useTemplateItems();
+  const openItems = templateItems
+    .map((item) => ({ item, unitCount: units.filter(({ openItemIds }) => openItemIds.includes(item.id)).length }))
+    .filter(({ unitCount }) => unitCount > 0);
+
+  return (
+    <Section title={statusChangeText.openItems}>
+      {openItems.map(({ item, unitCount }) => (
+        <Row
+          key={item.id}
+          icon="alert-circle"
+          tone="warning"
+          title={item.text}
+          detail={formatCount(unitCount, 'unit')}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function StatusChangeSheet({ shipment, status, onConfirm, onClose }) {
+  const { toStage, movedUnits, unmovedUnits } = getStatusChangeEffect(shipment.units, status);
+  const confirmation = useTask(async () => {
+    await onConfirm();
+    onClose();
+  });
+
+  const footer = (
+    <Button
+      label={statusChangeText.confirm(status)}
+      tone={status === 'Cancelled' ? 'danger' : undefined}
+      isLoading={confirmation.isRunning}
+      onPress={confirmation.run}
+    />
+  );
+  return (
+    <Sheet title={statusChangeText.title} footer={footer} onClose={onClose}>
+      {!isShipmentActive({ status }) && <Notice tone="warning" message={statusChangeText.finalStatus} />}
+      <ShipmentWarnings shipment={shipment} />
+      <UnitsByStage title={statusChangeText.movedUnits(movedUnits.length, toStage)} units={movedUnits} />
+      <UnitsByStage title={statusChangeText.unmovedUnits(unmovedUnits.length)} units={unmovedUnits} />
+      <OpenItems units={movedUnits} />
+    </Sheet>
+  );
+}

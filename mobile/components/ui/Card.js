@@ -1,0 +1,55 @@
+// A bordered card, and the row of icon actions that a detail screen's header card holds.
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { RADII, SIZES, SPACING } from '../../constants/design.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const ACTION_WIDTH = 70;
+
+export function Card({ style, children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }, style]}>
+      {children}
+    </View>
+  );
+}
+
+/** `actions` are `{ label, icon, onPress, isLoading? }`; falsy elements are omitted. */
+export function CardActions({ actions }) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const availableActions = actions.filter(Boolean);
+  if (availableActions.length === 0) return null;
+
+  const actionStyle = [styles.action, { flexBasis: ACTION_WIDTH * fontScale, backgroundColor: colors.raised }];
+  return (
+    <View style={styles.actions}>
+      {availableActions.map(({ label, icon, isLoading, onPress }) => (
+        <Touchable key={label} aria-label={label} disabled={isLoading} onPress={() => onPress()} style={actionStyle}>
+          {isLoading ? <ActivityIndicator size={22} /> : <Icon name={icon} size={22} color={colors.text} />}
+          <Text variant="badge" style={styles.actionLabel}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.medium, padding: SPACING.card, borderWidth: 1, borderRadius: RADII.card },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACING.tight,
+    minHeight: SIZES.tallRow,
+    paddingVertical: SPACING.medium,
+    borderRadius: RADII.input,
+  },
+  actionLabel: { textAlign: 'center' },
+});

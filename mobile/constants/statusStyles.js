@@ -1,0 +1,20 @@
+// The tone and the Ionicons name for each phase and status.
+
+export const PHASE_ICONS = { factory: 'cube', logistics: 'boat', installation: 'construct', operation: 'flash' };
+
+export const SHIPMENT_STATUS_STYLES = {
+  Planned: { tone: 'neutral', icon: 'calendar' },
+  InTransit: { tone: 'logistics', icon: 'navigate' },
+  AtPort: { tone: 'installation', icon: 'boat' },
+  Delivered: { tone: 'success', icon: 'checkmark-circle' },
+  Cancelled: { tone: 'danger', icon: 'close-circle' },
+};
+
+export const DOCUMENT_STATE_STYLES = {
+  Pending: { tone: 'warning', icon: 'time' },
+  Verified: { tone: 'success', icon: 'shield-checkmark' },
+  Rejected: { tone: 'danger', icon: 'close-circle' },
+  Draft: { tone: 'neutral', icon: 'create' },
+  Outdated: { tone: 'warning', icon: 'alert-circle' },
+  Final: { tone: 'success', icon: 'ribbon' },
+};

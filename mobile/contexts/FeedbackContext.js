@@ -1,0 +1,66 @@
+// Provides the toast with its haptic, and the confirmation dialog.
+import { createContext, use, useMemo, useState } from 'react';
+import { ConfirmationDialog } from '../components/feedback/ConfirmationDialog.js';
+import { Toast } from '../components/feedback/Toast.js';
+import { PermissionDeniedError } from '../adapters/errors.js';
+import { commonText } from '../locales/common.js';
+import { getErrorMessage, isRetryableError } from '../utils/errorMessages.js';
+import { useAdapters } from './AppContext.js';
+
+const FeedbackContext = createContext(null);
+
+function createFeedback({ haptics, linking, setToast, setConfirmation }) {
+  let toastCount = 0;
+
+  function showToast(message, action) {
+    toastCount += 1;
+    setToast({ id: toastCount, message, action });
+  }
+
+  function getErrorAction(error, onRetry) {
+    if (error instanceof PermissionDeniedError) return { label: commonText.settings, onPress: linking.openSettings };
+    return onRetry && isRetryableError(error) ? { label: commonText.retry, onPress: onRetry } : undefined;
+  }
+
+  return {
+    showSuccess(message) {
+      haptics.signalSuccess();
+      showToast(message);
+    },
+    showWarning(message) {
+      haptics.signalWarning();
+      showToast(message);
+    },
+    /** The toast offers `onRetry` when repeating the operation can succeed. */
+    showError(error, onRetry) {
+      haptics.signalError();
+      showToast(getErrorMessage(error), getErrorAction(error, onRetry));
+    },
+    /** Resolves true if the user confirms. `question` is `{ title, message, confirmLabel }`. */
+    askConfirmation: (question) => new Promise((resolve) => setConfirmation({ question, resolve })),
+  };
+}
+
+export function FeedbackProvider({ children }) {
+  const { haptics, linking } = useAdapters();
+  const [toast, setToast] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
+  const feedback = useMemo(() => createFeedback({ haptics, linking, setToast, setConfirmation }), [haptics, linking]);
+
+  function handleAnswer(isConfirmed) {
+    setConfirmation(null);
+    confirmation.resolve(isConfirmed);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {toast && <Toast key={toast.id} message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />}
+      {confirmation && <ConfirmationDialog {...confirmation.question} onAnswer={handleAnswer} />}
+    </FeedbackContext>
+  );
+}
+
+export function useFeedback() {
+  return use(FeedbackContext);
+}

@@ -1,0 +1,112 @@
+// The query and write primitives on which every resource's hooks are built.
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useStore } from 'zustand';
+import { useFeedback } from '../contexts/FeedbackContext.js';
+import { useServices } from '../contexts/UserContext.js';
+import { queryKeys } from '../services/cache/queryKeys.js';
+import { getPermittedData } from '../services/cache/queryState.js';
+
+const REFETCH_INTERVAL_MS = 30_000;
+const SEARCH_RESULT_LIFETIME_MS = 60_000;
+
+/**
+ * What a screen gets from a query hook.
+ *
+ * @typedef {object} ScreenQuery
+ * @property {*} data Undefined until it is loaded.
+ * @property {Error | null} error
+ * @property {number} updatedAt 0 until it is loaded.
+ * @property {Function} [loadNextPage] Present while a list has more pages.
+ */
+
+export function useIsOnline() {
+  return useStore(useServices().connection.store, ({ isOnline }) => isOnline);
+}
+
+/** Only the visible screen subscribes to its queries, so only its queries are polled and refetched on an event. */
+function useVisibleQueryOptions() {
+  return { subscribed: useIsFocused(), refetchInterval: REFETCH_INTERVAL_MS, meta: { isVisible: true } };
+}
+
+export function toScreenQuery(result) {
+  return { data: getPermittedData(result), error: result.error, updatedAt: result.dataUpdatedAt };
+}
+
+/** @returns {ScreenQuery} */
+export function useScreenQuery({ url, params, ...options }) {
+  const { api } = useServices();
+  return toScreenQuery(useQuery({ ...useVisibleQueryOptions(), queryFn: () => api.get(url, params), ...options }));
+}
+
+function selectItems({ pages }) {
+  return pages.flatMap(({ items }) => items);
+}
+
+/** Returns the result of `filterOffline` for the rows of every cached list of `url`, whatever its filters were. */
+function readOfflineList(queryClient, url, filterOffline) {
+  const states = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['list', url] })
+    .map(({ state }) => state);
+  const rows = states.flatMap(({ data }) => (data ? selectItems(data) : []));
+  const listUpdatedAt = Math.max(0, ...states.map(({ dataUpdatedAt }) => dataUpdatedAt));
+  const updatedAt = listUpdatedAt || queryClient.getQueryState(queryKeys.offlineManifest)?.dataUpdatedAt;
+  return { data: filterOffline(rows), error: null, updatedAt };
+}
+
+/** @returns {ScreenQuery} `data` is the items of the pages loaded so far. */
+export function useListQuery({ url, filters = {}, filterOffline }) {
+  const { api, queryClient } = useServices();
+  const isOnline = useIsOnline();
+  const visibleOptions = useVisibleQueryOptions();
+  const params = { ...filters, search: filters.search?.trim() || undefined };
+  const result = useInfiniteQuery({
+    ...visibleOptions,
+    ...(params.search && { gcTime: SEARCH_RESULT_LIFETIME_MS, meta: { ...visibleOptions.meta, isTransient: true } }),
+    queryKey: ['list', url, params],
+    queryFn: ({ pageParam }) => api.get(url, { ...params, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: selectItems,
+    placeholderData: isOnline ? keepPreviousData : undefined,
+  });
+
+  if (!isOnline && filterOffline) return readOfflineList(queryClient, url, filterOffline);
+
+  const loadNextPage = () => !result.isFetchingNextPage && result.fetchNextPage();
+  return { ...toScreenQuery(result), loadNextPage: result.hasNextPage && isOnline ? loadNextPage : undefined };
+}
+
+/** Loads a file for the screen that shows it. The result is neither stored nor refetched. */
+export function useFileQuery({ key, loadFile }) {
+  const result = useQuery({
+    queryKey: ['file', ...key],
+    queryFn: loadFile,
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+  return { data: result.data, error: result.error, reload: result.refetch };
+}
+
+/** Returns `sendWrite(method, url, data)` for writes that need a connection. It resolves once the screen is current. */
+export function useWrite() {
+  const { api, refresher, connection } = useServices();
+  return async function sendWrite(method, url, data, change = {}) {
+    const result = await api.sendRequest({ method, url, data });
+    if (connection.isOnline()) await refresher.refreshQueries(change);
+    return result;
+  };
+}
+
+/** Wraps an async `operation` for a button: `isRunning` while it runs, and an error toast with Retry if it fails. */
+export function useTask(operation) {
+  const { showError } = useFeedback();
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (argument) => operation(argument),
+    onError: (error, argument) => showError(error, () => mutate(argument)),
+  });
+  return { run: mutate, isRunning: isPending, argument: variables };
+}

@@ -1,0 +1,18 @@
+// Queries and mutations for users.
+import { useListQuery, useScreenQuery, useWrite } from './queries.js';
+
+export function useUserList(filters) {
+  return useListQuery({ url: '/users', filters });
+}
+
+export function useUser(userId) {
+  return useScreenQuery({ queryKey: ['user', userId], url: `/users/${userId}` });
+}
+
+export function useUserMutations() {
+  const sendWrite = useWrite();
+  return {
+    inviteUser: (fields) => sendWrite('post', '/users', fields),
+    updateUser: ({ id }, changes) => sendWrite('patch', `/users/${id}`, changes),
+  };
+}

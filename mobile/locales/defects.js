@@ -1,0 +1,27 @@
+// Text for defects.
+
+export const defectText = {
+  title: 'Defects',
+  detailTitle: 'Defect',
+  newDefect: 'New defect',
+  report: 'Report defect',
+  reported: 'Defect reported',
+  description: 'What is wrong',
+  isBlocking: 'Blocks this unit',
+  isBlockingHint: "The unit can't advance until the defect is resolved. Other defects go on the punch list.",
+  photosHint: 'You can add photos on the next screen.',
+  blocking: 'Blocking',
+  punchList: 'Punch list',
+  statuses: { Open: 'Open', Resolved: 'Resolved', Closed: 'Closed' },
+  history: 'History',
+  reportedEvent: 'Reported',
+  resolve: 'Resolve',
+  confirmResolve: 'Mark as resolved',
+  resolutionNote: 'What was done',
+  resolved: 'Defect resolved',
+  close: 'Close defect',
+  closed: 'Defect closed',
+  reopen: 'Reopen',
+  reopened: 'Defect reopened',
+  awaitingClosure: 'The handover stays a draft until a manager closes this defect',
+};

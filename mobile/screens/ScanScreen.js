@@ -1,0 +1,69 @@
+// The Scan tab: a known code opens its unit, and an unknown one offers registration.
+import { router } from 'expo-router';
+import { Sheet } from '../components/feedback/Sheet.js';
+import { CodeScanner } from '../components/scanner/CodeScanner.js';
+import { ButtonRow } from '../components/ui/ButtonRow.js';
+import { Card } from '../components/ui/Card.js';
+import { Text } from '../components/ui/Text.js';
+import { useAdapters } from '../contexts/AppContext.js';
+import { usePermission, useServices } from '../contexts/UserContext.js';
+import { useTask } from '../hooks/queries.js';
+import { useSheet } from '../hooks/sheets.js';
+import { scannerText } from '../locales/scanner.js';
+import { lookUpUnit } from '../services/unitLookup.js';
+import { formatCode } from '../utils/formatting.js';
+import { encodeRouteText } from '../utils/navigation.js';
+
+function LookupFailureSheet({ code, failure, onClose }) {
+  const canRegister = usePermission('registerUnits') && failure === 'unregistered';
+  const { title, message } = scannerText.failures[failure];
+
+  function openRegistration() {
+    onClose();
+    router.push({ pathname: '/units/new', params: { code: encodeRouteText(code) } });
+  }
+
+  const buttons = [
+    { label: scannerText.scanAgain, tone: 'neutral', onPress: onClose },
+    canRegister && { label: scannerText.registerUnit, onPress: openRegistration },
+  ];
+  return (
+    <Sheet title={title} footer={<ButtonRow buttons={buttons} />} onClose={onClose}>
+      <Text isSecondary>{message}</Text>
+      <Card>
+        <Text selectable variant="code">
+          {formatCode(code)}
+        </Text>
+      </Card>
+    </Sheet>
+  );
+}
+
+export function ScanScreen() {
+  const services = useServices();
+  const { haptics } = useAdapters();
+  const { sheet, openSheet } = useSheet();
+
+  const lookup = useTask(async (code) => {
+    const { unit, failure } = await lookUpUnit(services, code);
+    if (unit) {
+      haptics.signalSuccess();
+      return router.push(`/units/${unit.id}`);
+    }
+    haptics.signalWarning();
+    openSheet(LookupFailureSheet, { code, failure });
+  });
+
+  return (
+    <>
+      <CodeScanner
+        isTab
+        title={scannerText.title}
+        isBusy={lookup.isRunning}
+        isPaused={lookup.isRunning || sheet !== null}
+        onCode={lookup.run}
+      />
+      {sheet}
+    </>
+  );
+}

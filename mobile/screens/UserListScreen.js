@@ -1,0 +1,45 @@
+// Every user, with their role, last activity and, for engineers, open assignments.
+import { router } from 'expo-router';
+import { GroupedList } from '../components/layout/GroupedList.js';
+import { Screen } from '../components/layout/Screen.js';
+import { Toolbar } from '../components/layout/Toolbar.js';
+import { Row } from '../components/ui/Row.js';
+import { SearchField } from '../components/ui/SearchField.js';
+import { UserBadges } from '../components/users/UserCard.js';
+import { usePermission } from '../contexts/UserContext.js';
+import { useCurrentTime, useSearchText } from '../hooks/timers.js';
+import { useUserList } from '../hooks/users.js';
+import { userText } from '../locales/accounts.js';
+import { joinDetails } from '../utils/formatting.js';
+
+function UserRow({ user, currentTime }) {
+  const detail = joinDetails(
+    user.role === 'engineer' && userText.openAssignments(user.openAssignmentCount),
+    userText.lastSynced(user.lastActiveAt, currentTime),
+  );
+  return (
+    <Row icon="person" title={user.name} detail={detail} onPress={() => router.push(`/users/${user.id}`)}>
+      <UserBadges user={user} />
+    </Row>
+  );
+}
+
+export function UserListScreen() {
+  const { search, ...searchField } = useSearchText();
+  const query = useUserList({ search });
+  const currentTime = useCurrentTime();
+  const inviteAction = usePermission('inviteUsers') && {
+    label: userText.invite,
+    icon: 'person-add-outline',
+    onPress: () => router.push('/users/new'),
+  };
+
+  return (
+    <Screen title={userText.title} updatedAt={query.updatedAt} actions={[inviteAction]}>
+      <Toolbar>
+        <SearchField label={userText.search} {...searchField} />
+      </Toolbar>
+      <GroupedList query={query} isFiltered renderItem={(user) => <UserRow user={user} currentTime={currentTime} />} />
+    </Screen>
+  );
+}

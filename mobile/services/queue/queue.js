@@ -1,0 +1,85 @@
+// The list of pending actions. Every change is stored on the device before it appears in `store`.
+import { createStore } from 'zustand';
+import { StorageError } from '../errors.js';
+
+/**
+ * @typedef {object} PendingAction
+ * @property {string} id Also the Idempotency-Key, and the id of the record that the action creates.
+ * @property {number} sequence
+ * @property {string} kind A key of the tables in requests.js and projection.js.
+ * @property {object} payload Has `unitId` or `shipmentId`.
+ * @property {string} subject The serial or reference that the user knows the record by.
+ * @property {object} [templateItem] The checklist item that the action concerns.
+ * @property {object} [file]
+ * @property {string} createdAt When the work was done.
+ * @property {number} attempts
+ * @property {'pending' | 'failed' | 'conflict'} status A conflict is a refused advance, kept until it is dismissed.
+ * @property {{ message: string, isTransient: boolean }} [error]
+ */
+
+export function createQueue({ queueStorage, createUuid }) {
+  const store = createStore(() => ({ actions: [], isLoaded: false, hasLoadFailed: false }));
+  const getActions = () => store.getState().actions;
+  let lastOperation = Promise.resolve();
+
+  /** Runs operations one at a time, so that the stored order is the order of the calls. */
+  function runExclusively(operation) {
+    const result = lastOperation.then(operation).catch((cause) => {
+      throw new StorageError({ cause });
+    });
+    lastOperation = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function ensureLoaded() {
+    if (store.getState().isLoaded) return;
+    try {
+      store.setState({ actions: await queueStorage.loadActions(), isLoaded: true, hasLoadFailed: false });
+    } catch (error) {
+      store.setState({ hasLoadFailed: true });
+      throw error;
+    }
+  }
+
+  /** Resolves with the action once it is stored, and rejects with a StorageError if it is not. */
+  function enqueueAction({ file, ...fields }) {
+    const id = createUuid();
+    const createdAt = new Date().toISOString();
+    return runExclusively(async () => {
+      await ensureLoaded();
+      const sequence = (getActions().at(-1)?.sequence ?? 0) + 1;
+      const storedFile = file && (await queueStorage.saveFile(id, file));
+      const action = { ...fields, id, sequence, file: storedFile, createdAt, attempts: 0, status: 'pending' };
+      await queueStorage.saveAction(action);
+      store.setState({ actions: [...getActions(), action] });
+      return action;
+    });
+  }
+
+  function updateAction(actionId, changes) {
+    return runExclusively(async () => {
+      const action = getActions().find(({ id }) => id === actionId);
+      if (!action) return;
+      const updatedAction = { ...action, ...changes };
+      await queueStorage.saveAction(updatedAction);
+      store.setState({ actions: getActions().map((other) => (other === action ? updatedAction : other)) });
+    });
+  }
+
+  function removeAction(action) {
+    return runExclusively(async () => {
+      await queueStorage.deleteAction(action);
+      store.setState({ actions: getActions().filter(({ id }) => id !== action.id) });
+    });
+  }
+
+  return {
+    store,
+    getActions,
+    loadQueue: () => runExclusively(ensureLoaded),
+    enqueueAction,
+    updateAction,
+    removeAction,
+    retryAction: ({ id }) => updateAction(id, { status: 'pending', attempts: 0, error: undefined }),
+  };
+}

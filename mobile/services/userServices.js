@@ -1,0 +1,146 @@
+// Builds the services that belong to one signed-in user, and starts and stops them together.
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { createApiClient } from './apiClient.js';
+import { createCachedUnits } from './cache/cachedUnits.js';
+import { createCachePersistence } from './cache/persistence.js';
+import { queryKeys } from './cache/queryKeys.js';
+import { createRefresher } from './cache/refresher.js';
+import { createConnection } from './connection.js';
+import { ignoreRequestError } from './errors.js';
+import { startLiveUpdates } from './liveUpdates.js';
+import { createPhotoCapture } from './photoCapture.js';
+import { createPositionSharing } from './positionSharing.js';
+import { createQueueProcessor } from './queue/processor.js';
+import { applyPendingActions } from './queue/projection.js';
+import { createQueue } from './queue/queue.js';
+import { createQueueStorage } from './queue/storage.js';
+
+/** `onError(error)` reports a failure of background work, and `onQueryError(error, query)` that of a query. */
+export function createUserServices({ apiUrl, adapters, session, clearSession, onError, onQueryError }) {
+  const { token, user } = session;
+  let stopFunctions = [];
+  let isSessionEnded = false;
+
+  const connection = createConnection({ network: adapters.network, sendProbe: () => api.get('/health') });
+  const api = createApiClient({
+    apiUrl,
+    adapters,
+    token,
+    onUnauthorized: () => endSession({ wasRevoked: true }).catch(onError),
+    onReachabilityChange: connection.setOnline,
+  });
+
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: onQueryError }),
+    defaultOptions: {
+      queries: { gcTime: Infinity, retry: false },
+      mutations: { gcTime: 0, networkMode: 'always' },
+    },
+  });
+  const cachedUnits = createCachedUnits(queryClient);
+  const cachePersistence = createCachePersistence({ storage: adapters.storage, queryClient, user });
+  const refresher = createRefresher({ queryClient, user });
+
+  const queueStorage = createQueueStorage({ storage: adapters.storage, files: adapters.files, userId: user.id });
+  const queue = createQueue({ queueStorage, createUuid: adapters.crypto.createUuid });
+  const queueProcessor = createQueueProcessor({
+    queue,
+    queueStorage,
+    api,
+    connection,
+    onActionApplied: cacheAppliedAction,
+    onError,
+  });
+  const photoCapture = createPhotoCapture({ adapters, queue, userId: user.id });
+  const positionSharing = createPositionSharing({ api, location: adapters.location, onError });
+
+  /** Moves a confirmed change into the cache, so that it stays on screen if the connection ends before the refetch. */
+  async function cacheAppliedAction(action) {
+    const { unitId, shipmentId } = action.payload;
+    const queryKey = unitId ? queryKeys.unit(unitId) : queryKeys.shipment(shipmentId);
+    // A refetch that started before the write would overwrite the change.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, (record) => record && applyPendingActions(record, [action], user));
+    await cachePersistence.flushChanges();
+    refresher.scheduleRefresh({ recordId: unitId ?? shipmentId });
+  }
+
+  /** A queue that fails to load reports it in its store, and does not keep the app from opening. */
+  async function loadStoredData() {
+    await Promise.allSettled([cachePersistence.restoreQueries(), queue.loadQueue()]);
+  }
+
+  /** For pull-to-refresh and Retry. Offline, a refetch would wait for the connection, so only that is checked. */
+  function refreshScreen() {
+    return connection.isOnline()
+      ? refresher.refreshQueries({ resources: ['templateItems'] })
+      : connection.checkConnection();
+  }
+
+  function handleAppStateChange(appState) {
+    focusManager.setFocused(appState === 'active');
+    if (appState !== 'active') return;
+    connection.checkConnection();
+    queueProcessor.processQueue();
+  }
+
+  function startServices() {
+    onlineManager.setEventListener((setOnline) => {
+      setOnline(connection.isOnline());
+      return connection.store.subscribe(({ isOnline }) => setOnline(isOnline));
+    });
+    const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+    stopFunctions = [
+      connection.startMonitoring(),
+      cachePersistence.startPersisting(),
+      queueProcessor.startProcessing(),
+      startLiveUpdates({ apiUrl, token, queryClient, refresher }),
+      positionSharing.stopSharing,
+      refresher.cancelRefresh,
+      () => appStateSubscription.remove(),
+    ];
+    photoCapture.recoverPhotos().catch(onError);
+  }
+
+  function stopServices() {
+    stopFunctions.splice(0).forEach((stop) => stop());
+  }
+
+  /** Deletes the cache, and keeps the queue for the user's next sign-in. */
+  async function endSession({ wasRevoked }) {
+    if (isSessionEnded) return;
+    isSessionEnded = true;
+    stopServices();
+    await Promise.all([
+      cachePersistence.deleteCache(),
+      adapters.imageCache.clearImages(),
+      clearSession({ wasRevoked }),
+    ]);
+  }
+
+  /** Does not wait for the server. If the request is lost, the session expires there by itself. */
+  function signOut() {
+    api.sendRequest({ method: 'post', url: '/auth/logout' }).catch(ignoreRequestError);
+    return endSession({ wasRevoked: false });
+  }
+
+  return {
+    user,
+    api,
+    connection,
+    queryClient,
+    cachedUnits,
+    cachePersistence,
+    refresher,
+    queue,
+    queueProcessor,
+    photoCapture,
+    positionSharing,
+    loadStoredData,
+    refreshScreen,
+    startServices,
+    stopServices,
+    signOut,
+  };
+}
