@@ -66,6 +66,14 @@ export function createFixtures(client) {
     return engineerId ? assignUnit(unit, engineerId) : unit;
   }
 
+  function archiveUnit(unit) {
+    return getSuccessBody(client.post(`/units/${unit.id}/archive`, { reason: 'Registered by mistake' }));
+  }
+
+  function getShipment(shipmentId) {
+    return getSuccessBody(client.get(`/shipments/${shipmentId}`));
+  }
+
   function createSite(fields) {
     return getSuccessBody(client.post('/sites', { name: `Site ${getUniqueSuffix()}`, region: 'Suffolk', ...fields }));
   }
@@ -101,6 +109,8 @@ export function createFixtures(client) {
     advanceToStage,
     assignUnit,
     createUnit,
+    archiveUnit,
+    getShipment,
     createSite,
     createShipment,
     createDocument,
