@@ -4,6 +4,7 @@ CREATE TABLE stored_files (
   sha256 text PRIMARY KEY CHECK (sha256 ~ '^[0-9a-f]{64}$'),
   size_bytes integer NOT NULL CHECK (size_bytes > 0),
   content_type text NOT NULL,
+  -- NULL for a PDF, and for an image that was first stored as a thumbnail: that image is its own thumbnail.
   thumbnail_sha256 text REFERENCES stored_files,
   created_at timestamptz NOT NULL DEFAULT now()
 );

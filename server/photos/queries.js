@@ -17,7 +17,7 @@ export function findPhoto(database, photoId) {
                              'contentType', thumbnails.content_type) AS thumbnail
     FROM photos
     JOIN stored_files AS originals ON originals.sha256 = photos.file_sha256
-    JOIN stored_files AS thumbnails ON thumbnails.sha256 = originals.thumbnail_sha256
+    JOIN stored_files AS thumbnails ON thumbnails.sha256 = coalesce(originals.thumbnail_sha256, originals.sha256)
     WHERE photos.id = ${photoId} AND photos.removed_at IS NULL`);
 }
 
@@ -27,6 +27,9 @@ export async function insertPhoto(transaction, { id, unitId, entryId, defectId, 
     VALUES (${id}, ${unitId}, ${entryId}, ${defectId}, ${fileSha256}, ${byUserId}, ${at})`);
 }
 
+/** Returns false when the photo is already removed. */
 export async function updatePhotoAsRemoved(transaction, photoId) {
-  await transaction.queryRows(sql`UPDATE photos SET removed_at = now() WHERE id = ${photoId}`);
+  const row = await transaction.queryRow(sql`
+    UPDATE photos SET removed_at = now() WHERE id = ${photoId} AND removed_at IS NULL RETURNING id`);
+  return row !== undefined;
 }

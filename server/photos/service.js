@@ -57,7 +57,8 @@ export async function removePhoto(transaction, { user, photoId }) {
   const entry = await findEntry(transaction, entryId);
   if (!canFillChecklist(user, entry.stage)) throw new ApiError('CHECKLIST_FORBIDDEN');
   if (hasLeftStage(unit, entry.stage) || entry.supersededAt) throw new ApiError('EVIDENCE_LOCKED');
-  await updatePhotoAsRemoved(transaction, photoId);
+  // A concurrent request can have removed the photo while this one waited for the lock.
+  if (!(await updatePhotoAsRemoved(transaction, photoId))) throw new ApiError('PHOTO_NOT_FOUND');
 
   const changedValues = { oldValues: { sha256: original.sha256 }, newValues: { sha256: null } };
   const auditRecord = { action: 'photo.remove', recordId: photoId, unitId, subject: entry.item.text, ...changedValues };
