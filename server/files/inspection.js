@@ -7,7 +7,8 @@ import sharp from 'sharp';
 
 const MAX_IMAGE_PIXELS = 120_000_000;
 const THUMBNAIL_EDGE_PIXELS = 400;
-const MAX_FILE_STEM_LENGTH = 150;
+// File systems allow 255 bytes for a name. The remainder is for the extension and for a prefix in an archive.
+const MAX_FILE_STEM_BYTES = 200;
 
 const EXTENSIONS_BY_CONTENT_TYPE = {
   'application/pdf': ['.pdf'],
@@ -34,6 +35,11 @@ async function createThumbnail(bytes) {
   }
 }
 
+/** Returns the longest prefix of `text` whose UTF-8 encoding fits in `sizeBytes`. */
+function truncateText(text, sizeBytes) {
+  return text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(sizeBytes)).read);
+}
+
 /** Returns `name` without control characters, and ending in an extension of `contentType`. */
 function normalizeFileName(name, contentType) {
   const extensions = EXTENSIONS_BY_CONTENT_TYPE[contentType];
@@ -42,7 +48,7 @@ function normalizeFileName(name, contentType) {
   const hasValidExtension = extensions.includes(extension.toLowerCase());
 
   const stem = hasValidExtension ? printableName.slice(0, -extension.length) : printableName;
-  const shortStem = [...stem].slice(0, MAX_FILE_STEM_LENGTH).join('') || 'file';
+  const shortStem = truncateText(stem, MAX_FILE_STEM_BYTES) || 'file';
   return shortStem + (hasValidExtension ? extension : extensions[0]);
 }
 
