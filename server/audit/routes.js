@@ -1,6 +1,6 @@
 // Routes for reading the audit trail.
 import { createPageSchema, sequenceSortKeySchema } from '../database/pagination.js';
-import { listUnitAuditRecords, listUserAuditRecords } from './queries.js';
+import { getUnitAuditTrail, getUserAuditTrail } from './service.js';
 
 export const auditRoutes = [
   {
@@ -9,7 +9,7 @@ export const auditRoutes = [
     summary: "List the changes to a unit's record, newest first",
     permission: 'readAuditTrail',
     query: createPageSchema(sequenceSortKeySchema),
-    handler: listUnitAuditRecords,
+    handler: getUnitAuditTrail,
   },
   {
     method: 'get',
@@ -17,6 +17,6 @@ export const auditRoutes = [
     summary: "List the changes to a user's account, newest first",
     permission: 'readAuditTrail',
     query: createPageSchema(sequenceSortKeySchema),
-    handler: listUserAuditRecords,
+    handler: getUserAuditTrail,
   },
 ];
