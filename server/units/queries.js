@@ -61,6 +61,20 @@ export async function insertUnitCodes(transaction, units) {
     ORDER BY "codeKey" COLLATE "C"`);
 }
 
+/**
+ * Makes the stored codes those of the edited `unit`. Violates unit_codes_pkey when a code names another unit.
+ * The insertion is first, so that two edits that take each other's code fail at once rather than deadlock.
+ */
+export async function updateUnitCodes(transaction, unit) {
+  const codeKeys = getUnitCodeKeys(unit);
+  await transaction.queryRows(sql`
+    INSERT INTO unit_codes (code_key, unit_id)
+    SELECT new_key, ${unit.id} FROM unnest(${codeKeys}::text[]) AS new_key
+    WHERE new_key NOT IN (SELECT code_key FROM unit_codes WHERE unit_id = ${unit.id})
+    ORDER BY new_key COLLATE "C"`);
+  await transaction.queryRows(sql`DELETE FROM unit_codes WHERE unit_id = ${unit.id} AND code_key <> ALL(${codeKeys})`);
+}
+
 export async function deleteUnitCodes(transaction, units) {
   await transaction.queryRows(sql`DELETE FROM unit_codes WHERE unit_id = ANY(${units.map(({ id }) => id)})`);
 }

@@ -23,6 +23,7 @@ import {
   insertUnitCodes,
   insertUnits,
   listUnitsByCodeKeys,
+  updateUnitCodes,
   updateUnitEngineers,
   updateUnitFields,
   updateUnitsAsArchived,
@@ -84,8 +85,7 @@ export async function updateUnit(transaction, { user, unitId, ...changes }) {
   const unit = await lockWritableUnit(transaction, { user, unitId });
   const qrCode = getUpdatedQrCode(unit, changes);
   const updatedUnit = await updateUnitFields(transaction, { ...unit, ...changes, qrCode });
-  await deleteUnitCodes(transaction, [unit]);
-  await insertUnitCodes(transaction, [updatedUnit]);
+  await updateUnitCodes(transaction, updatedUnit);
 
   await auditUnitChanges(transaction, { user, action: 'unit.update', units: [unit], updatedUnits: [updatedUnit] });
   addUnitUpdateEvents(transaction, [updatedUnit]);
@@ -124,8 +124,9 @@ export async function assignUnit(transaction, { user, unitId, engineerId }) {
 
 export async function archiveUnits(transaction, { user, units, reason }) {
   await deletePlannedMemberships(transaction, units);
-  await deleteUnitCodes(transaction, units);
+  // Registering locks unit_counts before unit_codes. The reverse order here would deadlock with it.
   const updatedUnits = await updateUnitsAsArchived(transaction, units, reason);
+  await deleteUnitCodes(transaction, units);
 
   await auditUnitChanges(transaction, { user, action: 'unit.archive', units, updatedUnits });
   addUnitUpdateEvents(transaction, updatedUnits);
