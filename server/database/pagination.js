@@ -17,7 +17,8 @@ const CURSOR_MESSAGE = 'cursor must be the nextCursor of an earlier page of this
 export const nameSortKeySchema = z.tuple([createOptionalTextSchema('cursor', MAX_NOTE_LENGTH), z.guid()]);
 export const sequenceSortKeySchema = z.tuple([z.int()]);
 export const stageSortKeySchema = z.tuple([stageSchema, z.int32(), z.guid()]);
-export const timeSortKeySchema = z.tuple([timeSchema]);
+// A cursor reaches SQL unparsed, and PostgreSQL refuses some offsets and precisions that timeSchema accepts.
+export const timeSortKeySchema = z.tuple([z.iso.datetime({ precision: 3 }).pipe(timeSchema)]);
 
 function decodeCursor(cursor) {
   try {

@@ -68,8 +68,11 @@ CREATE TABLE positions (
   captured_at timestamptz NOT NULL,
   latitude double precision NOT NULL CHECK (latitude BETWEEN -90 AND 90),
   longitude double precision NOT NULL CHECK (longitude BETWEEN -180 AND 180),
+  -- The lowest ranks are a uniform sample of the route, in which a new position replaces at most one other.
+  sample_rank real NOT NULL DEFAULT random(),
   PRIMARY KEY (shipment_id, captured_at)
 );
+CREATE INDEX positions_sample_index ON positions (shipment_id, sample_rank);
 
 CREATE TABLE receipts (
   id uuid PRIMARY KEY,

@@ -46,17 +46,19 @@ function readParameters(parameters) {
   return { id: id ?? deviceid, latitude, longitude, timestamp: normalizeTimestamp(timestamp) };
 }
 
-function readJsonReport({ device_id: id, location }) {
+/** A token in the URL takes precedence, as it does over a form body: the device id can be the tracker's default. */
+function readJsonReport({ device_id: deviceId, location }, query) {
   const { latitude, longitude } = location?.coords ?? {};
-  return { id, latitude, longitude, timestamp: location?.timestamp };
+  return { id: query.id ?? query.deviceid ?? deviceId, latitude, longitude, timestamp: location?.timestamp };
 }
 
 /** Returns `{ token, position }`. `position` is null for a report without coordinates, which trackers also send. */
 export async function readOsmAndReport(request, response) {
   await readFormBody(request, response);
   await readJsonBody(request, response);
-  const isJsonReport = request.is('json') && Object.keys(request.query).length === 0;
-  const report = isJsonReport ? readJsonReport(request.body) : readParameters({ ...request.body, ...request.query });
+  const { body = {}, query } = request;
+  const isJsonReport = 'device_id' in body || typeof body.location === 'object';
+  const report = isJsonReport ? readJsonReport(body, query) : readParameters({ ...body, ...query });
 
   const { id: token } = parseFields(tokenSchema, report);
   if (report.latitude === undefined && report.longitude === undefined) return { token, position: null };

@@ -2,31 +2,23 @@
 import sql from 'sql-template-tag';
 import { buildDescendingCursorCondition, createPage } from '../database/pagination.js';
 
-const ROUTE_SEGMENT_COUNT = sql`200`;
+const ROUTE_SAMPLE_SIZE = sql`300`;
 const POSITION_COLUMNS = sql`latitude, longitude, to_iso_time(captured_at) AS "capturedAt"`;
 
 export function selectLatestPosition(shipmentId) {
   return sql`SELECT ${POSITION_COLUMNS} FROM positions WHERE shipment_id = ${shipmentId} ORDER BY captured_at DESC LIMIT 1`;
 }
 
-/** Samples the positions at even times, one index lookup each, so the cost does not grow with their number. */
+/** The first and last positions, and a sample of the others. Each is an index scan, so the cost is bounded. */
 export function selectRoute(shipmentId) {
+  const positions = sql`SELECT latitude, longitude, captured_at FROM positions WHERE shipment_id = ${shipmentId}`;
   return sql`
-    SELECT DISTINCT ON (captured_at) ${POSITION_COLUMNS}
+    SELECT ${POSITION_COLUMNS}
     FROM (
-      SELECT min(captured_at) AS first_time, max(captured_at) AS last_time
-      FROM positions WHERE shipment_id = ${shipmentId}
-    ) AS period
-    CROSS JOIN generate_series(0, ${ROUTE_SEGMENT_COUNT}) AS sample_index
-    CROSS JOIN LATERAL (
-      SELECT latitude, longitude, captured_at FROM positions
-      WHERE shipment_id = ${shipmentId}
-        AND captured_at >= first_time
-          + make_interval(secs => extract(epoch FROM last_time - first_time) * sample_index / ${ROUTE_SEGMENT_COUNT})
-      ORDER BY captured_at
-      LIMIT 1
+      (${positions} ORDER BY captured_at LIMIT 1)
+      UNION (${positions} ORDER BY captured_at DESC LIMIT 1)
+      UNION (${positions} ORDER BY sample_rank LIMIT ${ROUTE_SAMPLE_SIZE})
     ) AS sample
-    WHERE first_time IS NOT NULL
     ORDER BY captured_at`;
 }
 
