@@ -34,7 +34,7 @@ export const shipmentFieldsSchema = z.object({
 });
 
 export const shipmentSchema = shipmentFieldsSchema.extend({ unitIds: unitIdsSchema.default([]) });
-export const shipmentChangesSchema = shipmentFieldsSchema.partial();
+export const shipmentChangesSchema = shipmentFieldsSchema.extend({ unitIds: unitIdsSchema }).partial();
 export const shipmentUnitsSchema = z.object({ unitIds: unitIdsSchema.min(1, 'Choose at least one unit') });
 export const statusChangeSchema = z.object({ status: shipmentStatusSchema });
 

@@ -67,10 +67,12 @@ export function findShipmentDetail(database, { user, shipmentId }) {
     WHERE id = ${shipmentId}`);
 }
 
-/** Changes whenever the shipment or one of its units does. A phone compares it with its copy's. */
+/** Changes whenever the shipment, one of its units or a site of either does. A phone compares it with its copy's. */
 export function selectShipmentVersion(user) {
+  const unitVersion = sql`concat(units.updated_at, (SELECT updated_at FROM sites WHERE sites.id = units.site_id))`;
   return sql`md5(concat(
     shipments.updated_at,
-    (SELECT sum(extract(epoch FROM units.updated_at)) ${selectFromShipmentUnits(user, SHIPMENT_ID)})
+    (SELECT updated_at FROM sites WHERE sites.id = shipments.destination_site_id),
+    (SELECT string_agg(${unitVersion}, ',' ORDER BY units.id) ${selectFromShipmentUnits(user, SHIPMENT_ID)})
   ))`;
 }

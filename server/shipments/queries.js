@@ -72,6 +72,13 @@ export function listShipmentMembers(database, shipmentId) {
     WHERE shipment_units.shipment_id = ${shipmentId} AND units.archived_at IS NULL`);
 }
 
+/** Returns the id and the engineer of each of `unitIds` that the shipment holds or has carried, archived or not. */
+export function listCarriedUnits(database, { shipmentId, unitIds }) {
+  return database.queryRows(sql`
+    SELECT id, assigned_engineer_id AS "assignedEngineerId" FROM units
+    WHERE id = ANY(${unitIds}) AND id IN (SELECT unit_id FROM shipment_units WHERE shipment_id = ${shipmentId})`);
+}
+
 /** A transaction locks the shipment before it locks any of its units. */
 export async function lockShipmentRow(transaction, shipmentId) {
   await transaction.queryRows(sql`SELECT FROM shipments WHERE id = ${shipmentId} FOR NO KEY UPDATE`);

@@ -43,7 +43,7 @@ export const shipmentRoutes = [
   {
     method: 'patch',
     path: '/shipments/:shipmentId',
-    summary: 'Edit a shipment',
+    summary: 'Edit a shipment; unitIds replaces the units of a planned one',
     permission: 'manageShipments',
     body: shipmentChangesSchema,
     handler: updateShipment,

@@ -15,7 +15,13 @@ import { addUnitUpdateEvents } from '../units/access.js';
 import { lockUnits, updateUnitShipments } from '../units/queries.js';
 import { assertShipmentAccess, getShipment, lockShipment, markShipmentUpdated } from './access.js';
 import { findShipmentDetail } from './detailQueries.js';
-import { deletePlannedMemberships, insertMemberships, insertShipment, updateShipmentFields } from './queries.js';
+import {
+  deletePlannedMemberships,
+  insertMemberships,
+  insertShipment,
+  listShipmentMembers,
+  updateShipmentFields,
+} from './queries.js';
 
 const AUDITED_FIELDS = Object.keys(shipmentFieldsSchema.shape);
 
@@ -67,16 +73,35 @@ export async function addShipmentUnits(transaction, { user, shipmentId, unitIds 
   return getShipment(transaction, { user, shipmentId });
 }
 
+/** The caller has locked the Planned shipment and its `units`. */
+async function unloadUnits(transaction, { shipmentId, units }) {
+  // The event is added before the removal, so that it also reaches the units' engineers.
+  await markShipmentUpdated(transaction, shipmentId);
+  await deletePlannedMemberships(transaction, units);
+  addUnitUpdateEvents(transaction, await updateUnitShipments(transaction, units, null));
+}
+
 export async function removeShipmentUnit(transaction, { user, shipmentId, unitId }) {
   await lockPlannedShipment(transaction, { user, shipmentId });
   const units = await lockUnits(transaction, [unitId]);
   if (units[0]?.shipmentId !== shipmentId) throw new ApiError('UNIT_NOT_IN_SHIPMENT');
 
-  // The event is added before the removal, so that it also reaches the unit's engineer.
-  await markShipmentUpdated(transaction, shipmentId);
-  await deletePlannedMemberships(transaction, units);
-  addUnitUpdateEvents(transaction, await updateUnitShipments(transaction, units, null));
+  await unloadUnits(transaction, { shipmentId, units });
   return getShipment(transaction, { user, shipmentId });
+}
+
+/** Makes `unitIds` the units of the locked shipment. Only a Planned one accepts a list that differs from its own. */
+async function replaceShipmentUnits(transaction, { user, shipmentId, unitIds }) {
+  const members = await listShipmentMembers(transaction, shipmentId);
+  const memberIds = members.map(({ id }) => id);
+  const addedUnitIds = unitIds.filter((id) => !memberIds.includes(id));
+  const removedUnitIds = memberIds.filter((id) => !unitIds.includes(id));
+  if (addedUnitIds.length + removedUnitIds.length === 0) return;
+
+  // One statement locks both groups, which keeps the lock order.
+  const changedUnits = await lockUnits(transaction, [...addedUnitIds, ...removedUnitIds]);
+  await addShipmentUnits(transaction, { user, shipmentId, unitIds: addedUnitIds });
+  await unloadUnits(transaction, { shipmentId, units: changedUnits.filter(({ id }) => removedUnitIds.includes(id)) });
 }
 
 export async function createShipment(transaction, { user, unitIds, ...fields }) {
@@ -84,9 +109,10 @@ export async function createShipment(transaction, { user, unitIds, ...fields }) 
   return addShipmentUnits(transaction, { user, shipmentId, unitIds });
 }
 
-export async function updateShipment(transaction, { user, shipmentId, ...changes }) {
+export async function updateShipment(transaction, { user, shipmentId, unitIds, ...changes }) {
   const shipment = await lockShipment(transaction, { user, shipmentId });
   await updateShipmentFields(transaction, { ...shipment, ...changes });
+  if (unitIds) await replaceShipmentUnits(transaction, { user, shipmentId, unitIds });
   await markShipmentUpdated(transaction, shipmentId);
 
   const updatedShipment = await getShipment(transaction, { user, shipmentId });

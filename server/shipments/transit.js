@@ -8,11 +8,17 @@ import {
   isShipmentActive,
 } from '@cellhaul/domain';
 import { changeUnitStages } from '../stages/service.js';
-import { addUnitUpdateEvents } from '../units/access.js';
+import { addUnitUpdateEvents, assertUnitAccess } from '../units/access.js';
 import { lockUnits, updateUnitShipments } from '../units/queries.js';
 import { getShipment, lockShipment, markShipmentUpdated } from './access.js';
 import { findReceipt } from './detailQueries.js';
-import { insertCheckpoint, insertReceipt, insertStatusChange, listShipmentMembers } from './queries.js';
+import {
+  insertCheckpoint,
+  insertReceipt,
+  insertStatusChange,
+  listCarriedUnits,
+  listShipmentMembers,
+} from './queries.js';
 import { getOpenItemIdsByUnitId } from './service.js';
 
 async function lockShipmentUnits(transaction, shipmentId) {
@@ -63,14 +69,20 @@ export async function addCheckpoint(transaction, { user, id = randomUUID(), ship
   return insertCheckpoint(transaction, { ...fields, id, shipmentId, status, byUserId: user.id });
 }
 
+/** A unit that was archived since the scan passes, so that it cannot keep a queued receipt from syncing. */
+async function assertReceivedUnits(transaction, { user, shipmentId, unitIds }) {
+  const units = await listCarriedUnits(transaction, { shipmentId, unitIds });
+  if (units.length < unitIds.length) {
+    throw createFieldError({ receivedUnitIds: "One of the received units isn't in this shipment" });
+  }
+  for (const unit of units) assertUnitAccess(user, unit);
+}
+
 export async function addReceipt(transaction, { user, id = randomUUID(), shipmentId, ...fields }) {
   await lockShipment(transaction, { user, shipmentId });
-  await insertReceipt(transaction, { ...fields, user, id, shipmentId });
+  await assertReceivedUnits(transaction, { user, shipmentId, unitIds: fields.receivedUnitIds });
 
-  const receipt = await findReceipt(transaction, { user, receiptId: id });
-  if (receipt.receivedUnitIds.length < fields.receivedUnitIds.length) {
-    throw createFieldError({ receivedUnitIds: "A received unit isn't among your units in this shipment" });
-  }
+  await insertReceipt(transaction, { ...fields, user, id, shipmentId });
   await markShipmentUpdated(transaction, shipmentId);
-  return receipt;
+  return findReceipt(transaction, { user, receiptId: id });
 }
