@@ -1,0 +1,72 @@
+// Tests recording which of a shipment's units were received.
+import { expect, test } from 'vitest';
+import { expectApiError, expectFieldError, getIds } from './support/assertions.js';
+import { createTestContext } from './support/testContext.js';
+
+const { warehouseClient, engineerClient, ...fixtures } = await createTestContext();
+const { archiveUnit, assignUnit, createShipment, getShipment, seedUnit, seedUnits } = fixtures;
+const engineerId = engineerClient.user.id;
+
+function addReceipt(client, shipment, receivedUnits, fields) {
+  return client.post(`/shipments/${shipment.id}/receipts`, { receivedUnitIds: getIds(receivedUnits), ...fields });
+}
+
+test('stores the received, missing and unexpected units, with who and when', async () => {
+  const [receivedUnit, missingUnit] = await seedUnits(2);
+  const shipment = await createShipment({ units: [receivedUnit, missingUnit], statuses: ['InTransit', 'Delivered'] });
+  const fields = { unexpectedCodes: ['{"sn":"X,1"}'], at: '2026-03-01T08:00:00.000Z' };
+
+  const { body: receipt } = await addReceipt(warehouseClient, shipment, [receivedUnit], fields);
+
+  expect(receipt).toMatchObject({
+    ...fields,
+    receivedUnitIds: [receivedUnit.id],
+    missingUnitIds: [missingUnit.id],
+    byUserId: warehouseClient.user.id,
+  });
+  expect((await getShipment(shipment.id)).receipts).toEqual([receipt]);
+});
+
+test("does not mark other engineers' units as missing in an engineer's receipt", async () => {
+  const unit = await seedUnit({ engineerId });
+  const shipment = await createShipment({ units: [unit, await seedUnit()] });
+
+  await addReceipt(engineerClient, shipment, [unit]);
+
+  expect((await getShipment(shipment.id)).receipts).toMatchObject([{ receivedUnitIds: [unit.id], missingUnitIds: [] }]);
+});
+
+test("shows an engineer only assigned units in another user's receipt", async () => {
+  const units = [await seedUnit({ engineerId }), ...(await seedUnits(2))];
+  const shipment = await createShipment({ units });
+  await addReceipt(warehouseClient, shipment, units.slice(0, 2), { unexpectedCodes: ['OTHER-1'] });
+
+  const { body } = await engineerClient.get(`/shipments/${shipment.id}`);
+
+  expect(body.receipts).toMatchObject([{ receivedUnitIds: [units[0].id], missingUnitIds: [], unexpectedCodes: [] }]);
+});
+
+test('returns 400 for a unit that is not in the shipment, and stores nothing', async () => {
+  const shipment = await createShipment({ units: [await seedUnit()], statuses: ['InTransit'] });
+
+  expectFieldError(await addReceipt(warehouseClient, shipment, [await seedUnit()]), 'receivedUnitIds');
+  expect((await getShipment(shipment.id)).receipts).toEqual([]);
+});
+
+test('returns 403 for a unit that was reassigned meanwhile', async () => {
+  const units = await seedUnits(2, { engineerId });
+  const shipment = await createShipment({ units, statuses: ['InTransit'] });
+  await assignUnit(units[1], null);
+
+  expectApiError(await addReceipt(engineerClient, shipment, units), 403, 'UNIT_NOT_ASSIGNED');
+});
+
+test('stores a receipt that names a unit that was archived meanwhile', async () => {
+  const units = await seedUnits(2);
+  const shipment = await createShipment({ units, statuses: ['InTransit'] });
+  await archiveUnit(units[1]);
+
+  const response = await addReceipt(warehouseClient, shipment, units);
+
+  expect(response).toMatchObject({ status: 201, body: { receivedUnitIds: [units[0].id], missingUnitIds: [] } });
+});
