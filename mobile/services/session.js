@@ -2,7 +2,7 @@
 import { createStore } from 'zustand';
 import { createApiClient } from './apiClient.js';
 
-const SESSION_KEY = 'session';
+export const SESSION_KEY = 'session';
 
 export function createSessionService({ apiUrl, adapters }) {
   const { secureStore } = adapters;

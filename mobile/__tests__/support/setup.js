@@ -1,4 +1,5 @@
-// Runs before each test file: restores Node's networking and mocks the UI libraries that need a native runtime.
+// Runs before each test file: restores Node's networking, mocks native UI libraries and fails tests that log errors.
+import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup.js';
@@ -30,4 +31,13 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => {
   // Responses, socket events and timers update state at any time, so no act() scope can enclose those updates.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// A test that expects an error asserts on the calls of console.error, and then calls its mockClear.
+console.error = jest.fn();
+
+afterEach(() => {
+  const messages = console.error.mock.calls.map((parameters) => format(...parameters));
+  console.error.mockClear();
+  if (messages.length > 0) throw new Error(`console.error was called:\n${messages.join('\n\n')}`);
 });

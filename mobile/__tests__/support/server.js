@@ -1,0 +1,53 @@
+// Starts the real server for the test file that imports this module, and stops it after the file's last test.
+import { fork } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createApiClient } from '../../../server/__tests__/support/apiClient.js';
+import { createFixtures } from '../../../server/__tests__/support/fixtures.js';
+
+const resolversByCommandId = new Map();
+let childProcess;
+let exitPromise;
+
+async function runCommand(command, ...parameters) {
+  const id = randomUUID();
+  const replyPromise = new Promise((resolve) => resolversByCommandId.set(id, resolve));
+  childProcess.send({ id, command, parameters });
+
+  const { result, errorMessage } = await Promise.race([replyPromise, exitPromise]);
+  if (errorMessage) throw new Error(`${command} failed: ${errorMessage}`);
+  return result;
+}
+
+/** `url`, `managerClient` and the functions of `createFixtures` are added before the first test or hook runs. */
+export const server = {
+  /** Creates a user with `role`, and returns an API client that has its `user` and `token`. No fault affects it. */
+  async createClient(role, fields) {
+    const { user, token } = await runCommand('createClient', role, fields);
+    return { ...createApiClient(server.url, token), user };
+  },
+  /** Like `createUnit`, but sets `stage` directly: much faster, and the earlier stages get no events or entries. */
+  async createUnitWithoutHistory({ stage, ...fields }) {
+    const { id } = await server.createUnit(fields);
+    await server.queryRows('UPDATE units SET stage = $2, updated_at = now() WHERE id = $1', [id, stage]);
+    return server.getUnit(id);
+  },
+  listMail: () => runCommand('listMail'),
+  queryRows: (text, values) => runCommand('queryRows', text, values),
+};
+
+beforeAll(async () => {
+  childProcess = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: [] });
+  childProcess.on('message', (reply) => resolversByCommandId.get(reply.id)(reply));
+  exitPromise = once(childProcess, 'exit').then(([code]) => ({ errorMessage: `the server exited with code ${code}` }));
+
+  server.url = await runCommand('getUrl');
+  server.managerClient = await server.createClient('manager');
+  Object.assign(server, createFixtures(server.managerClient));
+});
+
+afterAll(async () => {
+  if (childProcess.connected) childProcess.disconnect();
+  await exitPromise;
+});
