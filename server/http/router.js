@@ -2,6 +2,7 @@
 import { ApiError, hasPermission } from '@cellhaul/domain';
 import { Router } from 'express';
 import { authenticateSession } from '../auth/sessions.js';
+import { runWithDeferredSaves } from '../files/service.js';
 import { runIdempotently } from '../idempotency/service.js';
 import { readInput } from './input.js';
 
@@ -25,6 +26,11 @@ import { readInput } from './input.js';
  * @property {Function} [sendResult] `(response, result, context)`, for a response that is not JSON.
  */
 
+/** Returns a name such as "GET /units/:unitId". */
+export function getRouteName({ method, path }) {
+  return `${method.toUpperCase()} ${path}`;
+}
+
 async function authorizeRequest(request, route, { database }) {
   if (route.isPublic) return {};
 
@@ -42,7 +48,11 @@ function callHandler(request, route, input, context) {
   const key = route.hasSecretResponse ? undefined : request.get('Idempotency-Key');
   const idempotentRequest = { userId: input.user.id, key, method: request.method, path: request.path };
   return database.runInTransaction((transaction) =>
-    runIdempotently(transaction, idempotentRequest, () => route.handler(transaction, input, context)),
+    runIdempotently(transaction, idempotentRequest, () =>
+      runWithDeferredSaves(context.mediaStore, (mediaStore) =>
+        route.handler(transaction, input, { ...context, mediaStore }),
+      ),
+    ),
   );
 }
 

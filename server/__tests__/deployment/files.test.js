@@ -1,4 +1,5 @@
 // Tests the media store, and uploads and downloads when it fails.
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
@@ -35,6 +36,17 @@ test('stores nothing when the file cannot be written, and accepts the retry', as
 
   await rm(getStoredPath(file), { recursive: true });
   expect((await uploadFile()).status).toBe(201);
+});
+
+test('writes no file for an upload that a later statement refuses', async () => {
+  const unit = await createUnit();
+  const { id } = await createDocument(unit);
+  const file = createPdfFile('refused.pdf');
+
+  const response = await managerClient.upload(`/units/${unit.id}/documents`, { id, type: 'Other', file });
+
+  expect(response.body.code).toBe('ID_IN_USE');
+  expect(existsSync(getStoredPath(file))).toBe(false);
 });
 
 test.each([
