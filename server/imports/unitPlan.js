@@ -56,13 +56,17 @@ function assignSites(records, siteIndex) {
   const unknownSitesByKey = new Map();
   const errors = [];
   for (const record of records) {
-    const { siteName: name, siteRegion: region, ...fields } = record.fields;
-    const sites = name ? siteIndex.findSites(name, region) : [{ id: fields.siteId }];
+    const { siteName: name, siteRegion: region } = record.fields;
+    if (!name) {
+      unitFields.push(record.fields);
+      continue;
+    }
+    const sites = siteIndex.findSites(name, region);
     if (sites.length > 1) {
       errors.push(createAmbiguousSiteError(record, sites.length));
       continue;
     }
-    unitFields.push({ ...fields, siteId: sites[0]?.id });
+    unitFields.push({ ...record.fields, siteId: sites[0]?.id });
     if (sites.length === 1) continue;
 
     const key = getNameKey(JSON.stringify([name, region]));

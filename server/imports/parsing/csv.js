@@ -25,18 +25,18 @@ function decodeText(bytes) {
 }
 
 /** Returns the delimiter that yields the most known headers. Counting characters fails on titles and decimal commas. */
-function selectDelimiter(text, countKnownHeaders) {
+function selectDelimiter(text, scoreHeaderRow) {
   const candidates = DELIMITERS.map((delimiter) => {
     const options = { ...PARSER_OPTIONS, delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
     const records = parse(text.slice(0, SAMPLE_LENGTH), options);
-    return { delimiter, headerCount: Math.max(0, ...records.map(countKnownHeaders)), cellCount: records.flat().length };
+    return { delimiter, score: Math.max(0, ...records.map(scoreHeaderRow)), cellCount: records.flat().length };
   });
-  candidates.sort((first, second) => second.headerCount - first.headerCount || second.cellCount - first.cellCount);
+  candidates.sort((first, second) => second.score - first.score || second.cellCount - first.cellCount);
   return candidates[0].delimiter;
 }
 
 /** A row's number is the one that a spreadsheet shows: a line break inside quotes does not start a row. */
-export function readCsvSheet(bytes, countKnownHeaders) {
+export function readCsvSheet(bytes, scoreHeaderRow) {
   const text = decodeText(bytes);
   const rows = [];
 
@@ -46,7 +46,7 @@ export function readCsvSheet(bytes, countKnownHeaders) {
   }
 
   try {
-    parse(text, { ...PARSER_OPTIONS, delimiter: selectDelimiter(text, countKnownHeaders), on_record: appendRecord });
+    parse(text, { ...PARSER_OPTIONS, delimiter: selectDelimiter(text, scoreHeaderRow), on_record: appendRecord });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const message = `Row ${error.records + error.empty_lines + 1} has a quotation mark that is unclosed or misplaced`;

@@ -6,7 +6,7 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
 
-const TIME_OF_DAY = /(?:t|\s)\d\d?:\d\d.*$/;
+const TIME_OF_DAY = /(?:t|\s)\d\d?:\d\d.*/s;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(?<=\d)(?:st|nd|rd|th)\b/;
 // A date cell that has lost its format shows a day count: these are the years 1982 to 2064.

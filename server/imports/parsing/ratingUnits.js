@@ -3,12 +3,19 @@
 const EXPONENTS_BY_PREFIX = { '': -3, k: 0, m: 3, g: 6 };
 
 // A unit stands alone, or ends a name such as "capacityKwh". Registers add suffixes, as in "MWelec" and "MWac".
-const UNIT_PATTERN =
-  /(?<=^|[^a-z]|capacity|energy|power)([kmg]?)(w[·\- ]?h|w|ah|var|va)(?:ac|dc|elec|el|e|p)?(?![a-z])/i;
+const UNIT_PATTERN = new RegExp(
+  [
+    '(?<=^|[^a-z]|capacity|energy|power)',
+    '(?:(?<prefix>kilo|mega|giga|[kmg])[-_ ]?)?',
+    '(?:(?<watt>watts?|w)(?<hour>[-_·. ]?(?:hours?|hrs?|h))?|ah|var|va)',
+    '(?:ac|dc|elec|el|e|p)?(?![a-z])',
+  ].join(''),
+  'i',
+);
 
-function getFieldName(baseUnit) {
-  if (!baseUnit.startsWith('w')) return null;
-  return baseUnit.endsWith('h') ? 'capacityKwh' : 'powerKw';
+function getFieldName({ watt, hour }) {
+  if (!watt) return null;
+  return hour ? 'capacityKwh' : 'powerKw';
 }
 
 export const RATING_FIELD_NAMES = ['capacityKwh', 'powerKw'];
@@ -22,11 +29,11 @@ export function findRatingUnit(cell) {
   const match = text.match(UNIT_PATTERN);
   if (!match) return null;
 
-  const [symbol, prefix, baseUnit] = match;
+  const { prefix = '' } = match.groups;
   return {
-    symbol,
-    fieldName: getFieldName(baseUnit.toLowerCase()),
-    exponent: EXPONENTS_BY_PREFIX[prefix.toLowerCase()],
+    symbol: match[0],
+    fieldName: getFieldName(match.groups),
+    exponent: EXPONENTS_BY_PREFIX[prefix.charAt(0).toLowerCase()],
     remainder: text.replace(UNIT_PATTERN, '').trim(),
   };
 }

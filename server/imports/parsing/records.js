@@ -74,11 +74,21 @@ function parseRow(row, { columns, columnCount, defaultValues, rowSchema, missing
   return { fields: errors.length === 0 ? result.data : undefined, errors };
 }
 
+function createSampleRow(row, { columns, columnCount, defaultValues }) {
+  const shortenText = (value) => (typeof value === 'string' ? getExcerpt(value) : value);
+  const valueEntries = Object.entries(readRowValues(row, columns, defaultValues).values);
+  return {
+    rowNumber: row.rowNumber,
+    cells: Array.from({ length: columnCount }, (_, index) => getExcerpt(getCell(row, { index }))),
+    values: Object.fromEntries(valueEntries.map(([fieldName, value]) => [fieldName, shortenText(value)])),
+  };
+}
+
 /**
  * Returns `{ records, errors, missingFields, questions, sampleRows }`, where a record is `{ rowNumber, fields }`.
  * A required field with neither a column nor a default value rejects every row, with one error at the header.
  */
-export function parseRecords({ kind, table, columnMapping, options }) {
+export function parseRecords({ kind, sheetName, table, columnMapping, options }) {
   const { fields, rowSchema } = IMPORT_KINDS[kind];
   const { defaultValues } = options;
   const columns = parseColumns({ table, columnMapping, options });
@@ -87,22 +97,20 @@ export function parseRecords({ kind, table, columnMapping, options }) {
   );
 
   const records = [];
+  const source = sheetName ? `The sheet "${sheetName}"` : 'The file';
   const errors = missingFields.map((field) => ({
     rowNumber: table.firstRowNumber,
     field,
-    message: `${fields[field].displayName} has no column. Choose one, or enter a value for all rows.`,
+    message: `${source} has no column for ${fields[field].displayName}`,
   }));
   const columnCount = table.columnIndexesByHeader.size;
+  const rowContext = { columns, columnCount, defaultValues, rowSchema, missingFields };
   for (const row of table.dataRows) {
-    const result = parseRow(row, { columns, columnCount, defaultValues, rowSchema, missingFields });
+    const result = parseRow(row, rowContext);
     if (result.fields) records.push({ rowNumber: row.rowNumber, fields: result.fields });
     errors.push(...(errors.length < MAX_DETAILED_ERROR_COUNT ? result.errors : result.errors.slice(0, 1)));
   }
 
-  const sampleRows = table.dataRows.slice(0, SAMPLE_ROW_COUNT).map((row) => ({
-    rowNumber: row.rowNumber,
-    cells: Array.from({ length: columnCount }, (_, index) => getExcerpt(getCell(row, { index }))),
-    values: readRowValues(row, columns, defaultValues).values,
-  }));
+  const sampleRows = table.dataRows.slice(0, SAMPLE_ROW_COUNT).map((row) => createSampleRow(row, rowContext));
   return { records, errors, missingFields, questions: listQuestions(columns, table.dataRows), sampleRows };
 }

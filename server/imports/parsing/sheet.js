@@ -8,12 +8,12 @@ const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'xltx', 'zip'];
 
 /**
  * Returns `{ rows, sheetName, sheetNames }`; a CSV file has no sheet names. See `appendRow` for a row.
- * `countKnownHeaders(cells)` returns how many of a row's cells name a field.
+ * `scoreHeaderRow(cells)` is higher the more of a row's cells name a field, and 0 when none does.
  */
-export async function readSheet(bytes, { sheetName, countKnownHeaders }) {
+export async function readSheet(bytes, { sheetName, scoreHeaderRow }) {
   const fileType = await fileTypeFromBuffer(bytes);
   if (WORKBOOK_EXTENSIONS.includes(fileType?.ext)) return readWorkbookSheet(bytes, sheetName);
 
-  const rows = bytes.length > 0 ? readCsvSheet(bytes, countKnownHeaders) : [];
+  const rows = bytes.length > 0 ? readCsvSheet(bytes, scoreHeaderRow) : [];
   return { rows, sheetName: null, sheetNames: [] };
 }

@@ -16,10 +16,6 @@ function hasDigit(cell) {
   return /\d/.test(cell);
 }
 
-function countFilledCells({ cells }) {
-  return cells.filter(isFilled).length;
-}
-
 function isUnitOnly(cell) {
   const unit = findRatingUnit(cell);
   // "VA" and "W" alone are also a state and a region.
@@ -31,6 +27,11 @@ function isUnitsRow({ cells }) {
   return !cells.some(hasDigit) && cells.some(isUnitOnly);
 }
 
+/** Whether the row has no letter or digit, like a line of dashes under the header. */
+function isSeparatorRow({ cells }) {
+  return !cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
+}
+
 // "Total" is a valid serial, so with default values such a row would register a unit.
 function isTotalsRow({ cells }) {
   const labelIndex = cells.findIndex(isFilled);
@@ -38,17 +39,20 @@ function isTotalsRow({ cells }) {
 }
 
 /**
- * Returns `{ row, isHeader }` for the table's first row. A title is narrower than the table; of the other rows, the
- * first with the most known headers is the header. With no known header, a row that is mostly numbers is data.
+ * Returns `{ row, isHeader }` for the table's first row: the first of the rows with the best score, other than titles.
+ * When no row names a field, a first row that is mostly numbers is data.
  */
-function findFirstRow(rows, countKnownHeaders) {
-  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const tableWidth = Math.max(...topRows.map(countFilledCells));
-  const [{ row, knownHeaderCount }] = topRows
-    .map((topRow) => ({ row: topRow, knownHeaderCount: countKnownHeaders(topRow.cells) }))
-    .filter((candidate) => candidate.knownHeaderCount > 1 || countFilledCells(candidate.row) >= tableWidth / 2)
-    .sort((first, second) => second.knownHeaderCount - first.knownHeaderCount);
-  return { row, isHeader: knownHeaderCount > 0 || row.cells.filter(hasDigit).length <= countFilledCells(row) / 2 };
+function findFirstRow(rows, scoreHeaderRow) {
+  const candidates = rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map((row) => ({ row, score: scoreHeaderRow(row.cells), width: row.cells.filter(isFilled).length }));
+  const isTitle = ({ score, width }, index) =>
+    score < 2 && candidates.slice(index).some((laterCandidate) => laterCandidate.width > 2 * width);
+
+  const [{ row, score, width }] = candidates
+    .filter((candidate, index) => !isTitle(candidate, index))
+    .sort((first, second) => second.score - first.score);
+  return { row, isHeader: score > 0 || row.cells.filter(hasDigit).length <= width / 2 };
 }
 
 /** Returns a Map from each column's distinct header to its index. */
@@ -65,16 +69,16 @@ function indexColumns({ headerCells, unitCells, columnCount }) {
 }
 
 /** Returns `{ firstRowNumber, columnIndexesByHeader, dataRows }`. */
-export function findTable(rows, countKnownHeaders) {
+export function findTable(rows, scoreHeaderRow) {
   if (rows.length === 0) return { firstRowNumber: 1, columnIndexesByHeader: new Map(), dataRows: [] };
 
-  const { row: firstRow, isHeader } = findFirstRow(rows, countKnownHeaders);
+  const { row: firstRow, isHeader } = findFirstRow(rows, scoreHeaderRow);
   const remainingRows = rows.slice(rows.indexOf(firstRow));
   const headerRow = isHeader ? remainingRows.shift() : { cells: [] };
   const unitCells = remainingRows.length > 0 && isUnitsRow(remainingRows[0]) ? remainingRows.shift().cells : [];
 
   const isRepeatedHeader = ({ cells }) => isDeepStrictEqual(cells, headerRow.cells);
-  const dataRows = remainingRows.filter((row) => !isRepeatedHeader(row) && !isTotalsRow(row));
+  const dataRows = remainingRows.filter((row) => !isSeparatorRow(row) && !isRepeatedHeader(row) && !isTotalsRow(row));
   if (dataRows.length > MAX_IMPORT_ROW_COUNT) throw new ApiError('TOO_MANY_ROWS');
 
   // In a CSV file, a cell beyond the header's last field is a stray delimiter, not a column.

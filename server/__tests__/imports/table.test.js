@@ -1,0 +1,63 @@
+// Tests finding the headers and the data rows in a sheet.
+import { MAX_IMPORT_ROW_COUNT } from '@cellhaul/domain';
+import { expect, test } from 'vitest';
+import { getFieldValues, parseFile, parseUnits } from './support.js';
+
+function createSerialList(rowCount) {
+  return ['Serial', ...Array.from({ length: rowCount }, (_, index) => `BX-${index}`)].join('\n');
+}
+
+test.each([
+  ['details above the header', 'Model:,GridBlock 5000,Order:,7\nSerial\nBX-0001\nBX-0002'],
+  ['group names above the header', 'Unit,,Rating\nSerial,Model,kW\nBX-0001,A,5\nBX-0002,A,5'],
+  ['a row of dashes', 'Serial\n------\nBX-0001\nBX-0002'],
+  ['a repeated header', 'Serial\nBX-0001\nSerial\nBX-0002'],
+  ['a totals row', 'Serial,Model,kW\nBX-0001,A,5\nBX-0002,A,5\nTotal,,10'],
+])('registers no unit for %s', async (_description, text) => {
+  const result = await parseUnits(text);
+
+  expect(getFieldValues(result, 'serial')).toEqual(['BX-0001', 'BX-0002']);
+  expect(result.errors).toEqual([]);
+});
+
+test('applies a row of units below the header', async () => {
+  const { records } = await parseUnits('Serial,Capacity,Capacity\n-,[MWh],[MW]\nBX-0001,5,2');
+
+  expect(records).toMatchObject([{ fields: { capacityKwh: 5000, powerKw: 2000 } }]);
+});
+
+test('keeps sites that resemble a row of units or a totals row', async () => {
+  const result = await parseFile('sites', 'Name,State\nCedar Flats,VA\nTotal,Normandie');
+
+  expect(getFieldValues(result, 'name')).toEqual(['Cedar Flats', 'Total']);
+});
+
+test('finds unknown headers below a title', async () => {
+  const { preview } = await parseUnits('Liste de colisage\nNuméro,Désignation,Poids\nBX-0001,A,38000');
+
+  expect(preview).toMatchObject({ headers: ['Numéro', 'Désignation', 'Poids'], rowCount: 1 });
+});
+
+test('keeps the first row of a file that has no header', async () => {
+  const result = await parseUnits('BX-0001\nBX-0002', { columnMapping: { serial: 'Column 1' } });
+
+  expect(getFieldValues(result, 'serial')).toEqual(['BX-0001', 'BX-0002']);
+});
+
+test('gives blank, repeated and wrapped headers distinct one-line names', async () => {
+  const { preview } = await parseUnits('Serial,,Note,Note,"Gross\nweight"\nBX-0001,a,b,c,d');
+
+  expect(preview.headers).toEqual(['Serial', 'Column 2', 'Note', 'Note (column 4)', 'Gross weight']);
+});
+
+test('accepts MAX_IMPORT_ROW_COUNT rows', async () => {
+  const { records } = await parseUnits(createSerialList(MAX_IMPORT_ROW_COUNT));
+
+  expect(records.length).toBe(MAX_IMPORT_ROW_COUNT);
+});
+
+test.each([1, 1000])('refuses %i rows more than MAX_IMPORT_ROW_COUNT', async (excessCount) => {
+  const text = createSerialList(MAX_IMPORT_ROW_COUNT + excessCount);
+
+  await expect(parseUnits(text)).rejects.toMatchObject({ code: 'TOO_MANY_ROWS', status: 413 });
+});
