@@ -18,3 +18,13 @@ export const DOCUMENT_STATE_STYLES = {
   Outdated: { tone: 'warning', icon: 'alert-circle' },
   Final: { tone: 'success', icon: 'ribbon' },
 };
+
+export const ATTENTION_STYLES = {
+  blockingDefects: { tone: 'danger', icon: 'warning' },
+  rejectedDocuments: { tone: 'danger', icon: 'document-text' },
+  pendingDocuments: { tone: 'warning', icon: 'document-text' },
+  overdueShipments: { tone: 'warning', icon: 'alarm' },
+  openChecklists: { tone: 'warning', icon: 'checkbox' },
+  unassignedUnits: { tone: 'warning', icon: 'person-add' },
+  overdueUnits: { tone: 'warning', icon: 'hourglass' },
+};

@@ -1,4 +1,5 @@
 // The query and write primitives on which every resource's hooks are built.
+import { MAX_PAGE_SIZE } from '@cellhaul/domain';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
@@ -37,6 +38,18 @@ export function toScreenQuery(result) {
 export function useScreenQuery({ url, params, ...options }) {
   const { api } = useServices();
   return toScreenQuery(useQuery({ ...useVisibleQueryOptions(), queryFn: () => api.get(url, params), ...options }));
+}
+
+/** Returns the items of a list's pages, until the last page or until there are at least `maxItemCount`. */
+export async function fetchAllPages(api, url, params, maxItemCount = Infinity) {
+  const items = [];
+  let cursor = null;
+  do {
+    const page = await api.get(url, { ...params, limit: MAX_PAGE_SIZE, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor && items.length < maxItemCount);
+  return items;
 }
 
 function selectItems({ pages }) {
@@ -78,16 +91,17 @@ export function useListQuery({ url, filters = {}, filterOffline }) {
   return { ...toScreenQuery(result), loadNextPage: result.hasNextPage && isOnline ? loadNextPage : undefined };
 }
 
-/** Loads a file for the screen that shows it. The result is neither stored nor refetched. */
+/** For a query whose key starts with 'file'. Its result is neither stored nor refetched. */
+export const FILE_QUERY_OPTIONS = {
+  networkMode: 'always',
+  staleTime: Infinity,
+  gcTime: 0,
+  meta: { isTransient: true },
+};
+
+/** Loads a file for the screen that shows it. */
 export function useFileQuery({ key, loadFile }) {
-  const result = useQuery({
-    queryKey: ['file', ...key],
-    queryFn: loadFile,
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: 0,
-    meta: { isTransient: true },
-  });
+  const result = useQuery({ ...FILE_QUERY_OPTIONS, queryKey: ['file', ...key], queryFn: loadFile });
   return { data: result.data, error: result.error, reload: result.refetch };
 }
 

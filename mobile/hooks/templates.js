@@ -1,28 +1,16 @@
 // Queries and mutations for checklist templates.
-import { MAX_PAGE_SIZE } from '@cellhaul/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/UserContext.js';
 import { queryKeys } from '../services/cache/queryKeys.js';
-import { toScreenQuery, useWrite } from './queries.js';
+import { fetchAllPages, toScreenQuery, useWrite } from './queries.js';
 
 const TEMPLATE_URL = '/checklist-template-items';
 const STALE_TIME_MS = 5 * 60_000;
 
-async function fetchTemplateItems(api) {
-  const items = [];
-  let cursor = null;
-  do {
-    const page = await api.get(TEMPLATE_URL, { includeRetired: true, limit: MAX_PAGE_SIZE, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}
-
 /** Every stage's items, retired ones included, because old entries refer to them. */
 export function useTemplateItems() {
   const { api } = useServices();
-  const queryFn = () => fetchTemplateItems(api);
+  const queryFn = () => fetchAllPages(api, TEMPLATE_URL, { includeRetired: true });
   return toScreenQuery(useQuery({ queryKey: queryKeys.templateItems, queryFn, staleTime: STALE_TIME_MS }));
 }
 

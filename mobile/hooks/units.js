@@ -4,8 +4,9 @@ import { useIsFetching } from '@tanstack/react-query';
 import { usePermission, useServices } from '../contexts/UserContext.js';
 import { getVerificationTime } from '../services/cache/offlineDownload.js';
 import { queryKeys } from '../services/cache/queryKeys.js';
+import { createAdvanceAction } from '../services/queue/actions.js';
 import { filterUnits, selectNewestCopies } from '../utils/listFilters.js';
-import { useListQuery, useScreenQuery, useWrite } from './queries.js';
+import { fetchAllPages, useListQuery, useScreenQuery, useWrite } from './queries.js';
 import { usePendingActionsApplied, usePendingActionsAppliedToList } from './queue.js';
 import { useTemplateItems } from './templates.js';
 
@@ -23,6 +24,12 @@ export function useUnitList(filters) {
     },
   });
   return { ...query, data: usePendingActionsAppliedToList(query.data, queryKeys.unit) };
+}
+
+/** Returns a function from `(filters, maxItemCount)` to the units on all pages of that list. */
+export function useAllUnitsFetcher() {
+  const { api } = useServices();
+  return (filters, maxItemCount) => fetchAllPages(api, '/units', filters, maxItemCount);
 }
 
 /** The query's data is `{ unit, templateItems }`, with the unit's pending actions applied. */
@@ -49,13 +56,8 @@ export function useUnitMutations() {
   const sendWrite = useWrite();
   const { queue } = useServices();
 
-  function advanceUnit({ id, serial, stage, revertCount }, note) {
-    const payload = { unitId: id, fromStage: stage, revertCount, note };
-    return queue.enqueueAction({ kind: 'advanceUnit', subject: serial, payload });
-  }
-
   return {
-    advanceUnit,
+    advanceUnit: (unit, note) => queue.enqueueAction(createAdvanceAction(unit, note)),
     registerUnit: (fields) => sendWrite('post', '/units', fields),
     updateUnit: (unit, changes) => sendWrite('patch', `/units/${unit.id}`, changes),
     revertUnit: (unit, fields) => sendWrite('post', `/units/${unit.id}/revert`, fields),

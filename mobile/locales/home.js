@@ -17,6 +17,7 @@ export const homeText = {
   setupSteps: {
     invite: { title: 'Invite your team', detail: 'Engineers, warehouse staff and coordinators' },
     addSite: { title: 'Add a site', detail: 'Where the units will be installed' },
+    importUnits: { title: 'Import units', detail: "From the manufacturer's packing list" },
     register: { title: 'Register a unit', detail: 'Scan its label or type in its details' },
   },
 };

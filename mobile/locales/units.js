@@ -65,7 +65,7 @@ export const stageText = {
   moved: (serial, stage) => `${serial} moved to ${STAGE_NAMES[stage]}`,
   revert: (stage) => `Step back to ${STAGE_NAMES[getPreviousStage(stage)]}`,
   confirmRevert: 'Step back',
-  resetChecklist: (stage) => `Reset the ${STAGE_NAMES[getPreviousStage(stage)]} checklist`,
+  resetChecklist: "Reset that stage's checklist",
   resetChecklistHint: 'For work that must be redone. The old entries stay as history.',
   steppedBack: (stage) => `Stepped back to ${STAGE_NAMES[stage]}`,
   movedWithShipment: (reference) => `With shipment ${reference}`,
@@ -100,6 +100,7 @@ export const auditText = {
     'document.review': 'Document reviewed',
     'defect.report': 'Defect reported',
     'defect.update': 'Defect changed',
+    'acceptance.sign': 'Accepted by the client',
   },
   fields: {
     ...unitText.fields,

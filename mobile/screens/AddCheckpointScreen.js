@@ -17,14 +17,12 @@ import { TextField } from '../components/forms/TextField.js';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
 import { StatusChangeSheet } from '../components/shipments/StatusChangeSheet.js';
 import { useAdapters } from '../contexts/AppContext.js';
-import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useSchemaForm } from '../hooks/forms.js';
 import { useTask } from '../hooks/queries.js';
 import { useShipment, useShipmentMutations } from '../hooks/shipments.js';
 import { commonText } from '../locales/common.js';
 import { checkpointText } from '../locales/shipments.js';
 import { formatCoordinates } from '../utils/formatting.js';
-import { navigateBack } from '../utils/navigation.js';
 
 // No transition leads to Planned, so a checkpoint with it leaves any status as it is, even when it syncs late.
 const KEEP_STATUS = 'Planned';
@@ -62,7 +60,6 @@ function getStatusOptions(shipment) {
 
 function CheckpointForm({ shipment }) {
   const { addCheckpoint } = useShipmentMutations();
-  const { showSuccess } = useFeedback();
   const [confirmation, setConfirmation] = useState(null);
   const [at] = useState(() => new Date().toISOString());
   const status = getCheckpointStatus(shipment, { at }) ?? KEEP_STATUS;
@@ -75,18 +72,13 @@ function CheckpointForm({ shipment }) {
     return isConfirmed && addCheckpoint(shipment, fields);
   }
 
-  function closeForm() {
-    showSuccess(checkpointText.saved);
-    navigateBack();
-  }
-
   return (
     <FormScreen
       title={checkpointText.add}
       form={form}
       submitLabel={checkpointText.save}
       onSubmit={saveCheckpoint}
-      onSaved={closeForm}
+      getSavedMessage={() => checkpointText.saved}
     >
       <TextField name="location" label={checkpointText.location} hint={checkpointText.locationHint} />
       <PositionField />

@@ -22,6 +22,7 @@ const ICONS_BY_RECORD_TYPE = {
   photo: 'image',
   document: 'document-text',
   defect: 'warning',
+  acceptance: 'ribbon',
 };
 
 const FORMATTERS_BY_FIELD = {

@@ -4,21 +4,13 @@ import { FormScreen } from '../components/forms/FormScreen.js';
 import { TextField } from '../components/forms/TextField.js';
 import { EMAIL_INPUT_PROPS } from '../components/ui/TextInput.js';
 import { RoleField } from '../components/users/RoleField.js';
-import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useSchemaForm } from '../hooks/forms.js';
 import { useUserMutations } from '../hooks/users.js';
 import { signInText, userText } from '../locales/accounts.js';
-import { navigateBack } from '../utils/navigation.js';
 
 export function InviteUserScreen() {
   const form = useSchemaForm(invitationSchema, { name: '', email: '', role: 'engineer' });
   const { inviteUser } = useUserMutations();
-  const { showSuccess } = useFeedback();
-
-  function closeForm({ email }) {
-    showSuccess(userText.invited(email));
-    navigateBack();
-  }
 
   return (
     <FormScreen
@@ -26,7 +18,7 @@ export function InviteUserScreen() {
       form={form}
       submitLabel={userText.sendInvitation}
       onSubmit={inviteUser}
-      onSaved={closeForm}
+      getSavedMessage={({ email }) => userText.invited(email)}
     >
       <TextField name="name" label={userText.name} autoCapitalize="words" autoCorrect={false} />
       <TextField name="email" label={signInText.email} {...EMAIL_INPUT_PROPS} />

@@ -14,6 +14,7 @@ import { useOfflineManifest } from '../hooks/offline.js';
 import { useIsOnline, useTask } from '../hooks/queries.js';
 import { useQueueCounts } from '../hooks/queue.js';
 import { profileText, userText } from '../locales/accounts.js';
+import { dayLimitText } from '../locales/attention.js';
 import { templateText } from '../locales/checklists.js';
 import { queueText } from '../locales/queue.js';
 
@@ -22,6 +23,7 @@ const APPEARANCE_ICONS = { system: 'phone-portrait', light: 'sunny', dark: 'moon
 const MANAGEMENT_LINKS = [
   { permission: 'manageUsers', title: userText.title, icon: 'people', path: '/users' },
   { permission: 'editTemplates', title: templateText.title, icon: 'list', path: '/templates' },
+  { permission: 'editTemplates', title: dayLimitText.title, icon: 'hourglass', path: '/day-limits' },
 ];
 
 function PhoneSection({ manifest }) {

@@ -1,7 +1,6 @@
 // Registers a unit by hand, or from the scanned `code` in the route.
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { UnitForm } from '../components/units/UnitForm.js';
-import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useUnitMutations } from '../hooks/units.js';
 import { unitText } from '../locales/units.js';
 import { getLabelFields } from '../utils/labelFields.js';
@@ -10,12 +9,6 @@ import { decodeRouteText } from '../utils/navigation.js';
 export function RegisterUnitScreen() {
   const { code } = useLocalSearchParams();
   const { registerUnit } = useUnitMutations();
-  const { showSuccess } = useFeedback();
-
-  function openRegisteredUnit(unit) {
-    showSuccess(unitText.registered(unit.serial));
-    router.replace(`/units/${unit.id}`);
-  }
 
   return (
     <UnitForm
@@ -23,7 +16,8 @@ export function RegisterUnitScreen() {
       unit={code ? getLabelFields(decodeRouteText(code)) : {}}
       submitLabel={unitText.register}
       onSubmit={registerUnit}
-      onSaved={openRegisteredUnit}
+      getSavedMessage={({ serial }) => unitText.registered(serial)}
+      getNextPath={({ id }) => `/units/${id}`}
     />
   );
 }

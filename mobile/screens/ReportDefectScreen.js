@@ -1,13 +1,12 @@
 // Reports a defect on a unit, or on the checklist item in the route's `itemId`.
 import { defectSchema, hasFailedReading } from '@cellhaul/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { CheckboxField } from '../components/forms/CheckboxField.js';
 import { FormScreen } from '../components/forms/FormScreen.js';
 import { TextField } from '../components/forms/TextField.js';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
 import { Row } from '../components/ui/Row.js';
 import { Section } from '../components/ui/Section.js';
-import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useDefectMutations } from '../hooks/defects.js';
 import { useSchemaForm } from '../hooks/forms.js';
 import { useUnit } from '../hooks/units.js';
@@ -18,7 +17,6 @@ const formSchema = defectSchema.pick({ description: true, isBlocking: true });
 
 function DefectForm({ unit, item }) {
   const { reportDefect } = useDefectMutations(unit);
-  const { showSuccess } = useFeedback();
   const entry = unit.checklistEntries.find(({ itemId }) => itemId === item?.id);
   const isFailedReading = hasFailedReading(entry);
   const form = useSchemaForm(formSchema, {
@@ -26,18 +24,14 @@ function DefectForm({ unit, item }) {
     isBlocking: isFailedReading,
   });
 
-  function openDefect({ id }) {
-    showSuccess(defectText.reported);
-    router.replace(`/units/${unit.id}/defects/${id}`);
-  }
-
   return (
     <FormScreen
       title={defectText.newDefect}
       form={form}
       submitLabel={defectText.report}
       onSubmit={(fields) => reportDefect({ ...fields, itemId: item?.id })}
-      onSaved={openDefect}
+      getSavedMessage={() => defectText.reported}
+      getNextPath={({ id }) => `/units/${unit.id}/defects/${id}`}
     >
       <Section>
         <Row icon="battery-half" title={unit.serial} titleVariant="code" detail={item?.text ?? unit.model} />

@@ -4,11 +4,13 @@ import { Sheet } from '../components/feedback/Sheet.js';
 import { CodeScanner } from '../components/scanner/CodeScanner.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
 import { Card } from '../components/ui/Card.js';
+import { Chip, ChipRow } from '../components/ui/Chip.js';
 import { Text } from '../components/ui/Text.js';
 import { useAdapters } from '../contexts/AppContext.js';
 import { usePermission, useServices } from '../contexts/UserContext.js';
 import { useTask } from '../hooks/queries.js';
 import { useSheet } from '../hooks/sheets.js';
+import { scanSessionText } from '../locales/bulkActions.js';
 import { scannerText } from '../locales/scanner.js';
 import { lookUpUnit } from '../services/unitLookup.js';
 import { formatCode } from '../utils/formatting.js';
@@ -43,6 +45,7 @@ export function ScanScreen() {
   const services = useServices();
   const { haptics } = useAdapters();
   const { sheet, openSheet } = useSheet();
+  const canRegister = usePermission('registerUnits');
 
   const lookup = useTask(async (code) => {
     const { unit, failure } = await lookUpUnit(services, code);
@@ -62,7 +65,14 @@ export function ScanScreen() {
         isBusy={lookup.isRunning}
         isPaused={lookup.isRunning || sheet !== null}
         onCode={lookup.run}
-      />
+      >
+        <ChipRow>
+          <Chip label={scanSessionText.modes.select} onPress={() => router.push('/units/scan-selection')} />
+          {canRegister && (
+            <Chip label={scanSessionText.modes.register} onPress={() => router.push('/units/scan-registration')} />
+          )}
+        </ChipRow>
+      </CodeScanner>
       {sheet}
     </>
   );

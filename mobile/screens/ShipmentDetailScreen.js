@@ -3,6 +3,7 @@ import { isShipmentActive } from '@cellhaul/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { GroupedList } from '../components/layout/GroupedList.js';
 import { Screen } from '../components/layout/Screen.js';
+import { ReceiptSection } from '../components/shipments/ReceiptSection.js';
 import { ShipmentHeaderCard } from '../components/shipments/ShipmentHeaderCard.js';
 import { ShipmentMap } from '../components/shipments/ShipmentMap.js';
 import { ShipmentTimeline } from '../components/shipments/ShipmentTimeline.js';
@@ -52,6 +53,7 @@ export function ShipmentDetailScreen() {
       <ShipmentHeaderCard shipment={shipment} openSheet={openSheet} />
       <ShipmentWarnings shipment={shipment} />
       <ShipmentMap shipment={shipment} />
+      <ReceiptSection shipment={shipment} openSheet={openSheet} />
       <ShipmentTimeline shipment={shipment} />
       {canManage && isShipmentActive(shipment) && <TrackingSection shipment={shipment} openSheet={openSheet} />}
     </>

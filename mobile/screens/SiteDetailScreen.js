@@ -16,6 +16,7 @@ import { getStageStyle } from '../components/units/StageBadge.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { usePermission } from '../contexts/UserContext.js';
 import { useSite } from '../hooks/sites.js';
+import { siteHandoverText } from '../locales/acceptances.js';
 import { homeText } from '../locales/home.js';
 import { siteText } from '../locales/sites.js';
 import { formatNumber, joinDetails } from '../utils/formatting.js';
@@ -24,6 +25,7 @@ import { openUnitList } from '../utils/navigation.js';
 function SiteDetail({ site }) {
   const { colors } = useTheme();
   const { id: siteId, name: siteName, stageCounts, unitCount } = site;
+  const canHandOver = usePermission('generateHandovers');
   const openUnits = (filters) => openUnitList({ siteId, siteName, ...filters });
 
   return (
@@ -39,6 +41,17 @@ function SiteDetail({ site }) {
         {unitCount > 0 && <Button label={siteText.viewUnits(unitCount)} onPress={openUnits} />}
       </Card>
       {unitCount === 0 && <Notice icon="information-circle" message={siteText.noUnits} />}
+      {canHandOver && (
+        <Section>
+          <Row
+            icon="ribbon"
+            tone="accent"
+            title={siteHandoverText.title}
+            detail={siteHandoverText.hint}
+            onPress={() => router.push(`/sites/${siteId}/handover`)}
+          />
+        </Section>
+      )}
       {site.latitude !== null && (
         <MapCard markers={[{ ...site, title: siteName, color: colors.accent }]} height={160} />
       )}

@@ -13,6 +13,7 @@ import { usePermission } from '../contexts/UserContext.js';
 import { useSiteList } from '../hooks/sites.js';
 import { useSearchText } from '../hooks/timers.js';
 import { siteText } from '../locales/sites.js';
+import { importText } from '../locales/spreadsheets.js';
 
 function SiteMap({ sites }) {
   const { colors } = useTheme();
@@ -35,12 +36,18 @@ export function SiteListScreen() {
   const { search, ...searchField } = useSearchText();
   const [isMapShown, setIsMapShown] = useState(false);
   const query = useSiteList({ search });
+  const canManage = usePermission('manageSites');
   const hasSites = query.data?.length > 0;
 
-  const createAction = usePermission('manageSites') && {
+  const createAction = canManage && {
     label: siteText.create,
     icon: 'add',
     onPress: () => router.push('/sites/new'),
+  };
+  const importAction = {
+    label: importText.title('sites'),
+    icon: 'cloud-upload-outline',
+    onPress: () => router.push('/sites/import'),
   };
   const mapAction = {
     label: isMapShown ? siteText.hideMap : siteText.showMap,
@@ -49,7 +56,12 @@ export function SiteListScreen() {
   };
 
   return (
-    <Screen isTab title={siteText.title} updatedAt={query.updatedAt} actions={[hasSites && mapAction, createAction]}>
+    <Screen
+      isTab
+      title={siteText.title}
+      updatedAt={query.updatedAt}
+      actions={[hasSites && mapAction, canManage && importAction, createAction]}
+    >
       <Toolbar>
         <SearchField label={siteText.search} {...searchField} />
       </Toolbar>

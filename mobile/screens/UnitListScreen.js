@@ -2,15 +2,18 @@
 import { hasPermission } from '@cellhaul/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useListSelection } from '../components/bulk/useListSelection.js';
 import { GroupedList } from '../components/layout/GroupedList.js';
 import { Screen } from '../components/layout/Screen.js';
 import { Toolbar } from '../components/layout/Toolbar.js';
 import { SearchField } from '../components/ui/SearchField.js';
 import { UnitFilterChips } from '../components/units/UnitFilterChips.js';
 import { UnitRow } from '../components/units/UnitRow.js';
+import { useUnitListMenu } from '../components/units/useUnitListMenu.js';
 import { useCurrentUser } from '../contexts/UserContext.js';
 import { useSearchText } from '../hooks/timers.js';
 import { useUnitList } from '../hooks/units.js';
+import { selectionText } from '../locales/bulkActions.js';
 import { unitListText, unitText } from '../locales/units.js';
 
 const REGISTER_ACTION = { label: unitText.register, icon: 'add', onPress: () => router.push('/units/new') };
@@ -34,12 +37,24 @@ function UnitList({ isTab, initialSelection = {} }) {
   const filters = { ...chipFilters, search };
   const query = useUnitList(filters);
 
+  const selection = useListSelection({ query, filters });
+  const { menuAction, sheet } = useUnitListMenu({ filters, onStartSelecting: selection.startSelecting });
+  const actions = selection.isSelecting
+    ? [{ label: selectionText.stopSelecting, icon: 'close', onPress: selection.stopSelecting }]
+    : [hasPermission(user, 'registerUnits') && REGISTER_ACTION, menuAction];
+
+  function renderUnit(unit) {
+    if (selection.isSelecting) return <UnitRow unit={unit} {...selection.getRowProps(unit)} />;
+    return <UnitRow unit={unit} onPress={() => router.push(`/units/${unit.id}`)} />;
+  }
+
   return (
     <Screen
       isTab={isTab}
       title={unitListText.title}
       updatedAt={query.updatedAt}
-      actions={[hasPermission(user, 'registerUnits') && REGISTER_ACTION]}
+      actions={actions}
+      footer={selection.footer}
     >
       <Toolbar>
         <SearchField label={unitListText.search} {...searchField} />
@@ -49,8 +64,9 @@ function UnitList({ isTab, initialSelection = {} }) {
         query={query}
         isFiltered={Object.values(filters).some(Boolean)}
         emptyState={getEmptyState(user)}
-        renderItem={(unit) => <UnitRow unit={unit} onPress={() => router.push(`/units/${unit.id}`)} />}
+        renderItem={renderUnit}
       />
+      {sheet}
     </Screen>
   );
 }

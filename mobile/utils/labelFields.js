@@ -1,5 +1,6 @@
 // Derives a unit's fields from a scanned label.
 import { getCodeKey, normalizeScanPayload, parseScanPayload, unitSchema } from '@cellhaul/domain';
+import { formatCode } from './formatting.js';
 
 const LABEL_FIELDS = ['serial', 'model', 'capacityKwh', 'powerKw', 'chemistry', 'manufactureDate'];
 
@@ -15,4 +16,9 @@ export function getLabelFields(payload) {
   const isStorable = unitSchema.shape.qrCode.safeParse(payload).success;
   const qrCode = getDistinctLabelCode({ qrCode: normalizeScanPayload(payload), serial: label.serial });
   return { ...fields, qrCode: isStorable ? qrCode : null };
+}
+
+/** Returns what a person would call the scanned unit: its serial, if the label has one. */
+export function getCodeLabel(payload) {
+  return parseScanPayload(payload).serial ?? formatCode(payload);
 }

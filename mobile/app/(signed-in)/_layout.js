@@ -1,8 +1,9 @@
 // The layout of the signed-in screens: the user's services, and the host of their bottom sheets.
 import { Stack } from 'expo-router';
 import { Portal } from 'react-native-paper';
+import { ScreenWakeLock } from '../../components/layout/ScreenWakeLock.js';
 import { LoadingState } from '../../components/ui/EmptyState.js';
-import { useAdapters, useSessionState } from '../../contexts/AppContext.js';
+import { useSessionState } from '../../contexts/AppContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { UserProvider } from '../../contexts/UserContext.js';
 import { useBackgroundQueries } from '../../hooks/offline.js';
@@ -10,11 +11,6 @@ import { useSharedShipment } from '../../hooks/shipments.js';
 
 // A deep link opens on top of the tabs, so that Back leads to them.
 export const unstable_settings = { anchor: '(tabs)' };
-
-function ScreenWakeLock() {
-  useAdapters().keepAwake.useKeepAwake();
-  return null;
-}
 
 function BackgroundWork() {
   useBackgroundQueries();

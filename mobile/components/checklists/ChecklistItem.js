@@ -19,6 +19,9 @@ import { Touchable } from '../ui/Touchable.js';
 import { EntryEvidence } from './EntryEvidence.js';
 import { useItemActions } from './useItemActions.js';
 
+// The other problems are evident from the tick and the reading, so they are named only when they block an advance.
+const EVIDENCE_PROBLEMS = ['missingReading', 'missingPhoto'];
+
 function TickIcon({ entry, isComplete }) {
   const { colors, tones } = useTheme();
   if (entry?.notApplicableReason) return <Icon name="remove-circle" size={32} />;
@@ -37,18 +40,14 @@ function ItemStatus({ unitId, row: { item, entry, problems }, isHighlighted }) {
     ({ payload, templateItem }) => payload.unitId === unitId && templateItem?.id === item.id,
   );
   const action = actions.find(({ status }) => status === 'failed') ?? actions[0];
-  const shownProblems = problems.filter((problem) => isHighlighted || problem !== 'notTicked');
+  const shownProblems = isHighlighted ? problems : problems.filter((problem) => EVIDENCE_PROBLEMS.includes(problem));
   const hasResult = entry?.done || Boolean(entry?.notApplicableReason);
   if (!action && !hasResult && shownProblems.length === 0) return null;
 
   return (
     <BadgeRow>
       {shownProblems.map((problem) => (
-        <Badge
-          key={problem}
-          label={checklistText.problems[problem]}
-          tone={isHighlighted || problem === 'failedReading' ? 'danger' : 'neutral'}
-        />
+        <Badge key={problem} label={checklistText.problems[problem]} tone={isHighlighted ? 'danger' : 'neutral'} />
       ))}
       {action && <SyncBadge action={action} />}
       {hasResult && !action && (

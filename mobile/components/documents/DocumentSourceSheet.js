@@ -11,7 +11,13 @@ import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 
 /** Calls the async `onSelect({ type, source })`, where `source` is 'file' or 'camera'. */
-export function DocumentSourceSheet({ title, initialType = UPLOADABLE_DOCUMENT_TYPES[0], onSelect, onClose }) {
+export function DocumentSourceSheet({
+  title,
+  initialType = UPLOADABLE_DOCUMENT_TYPES[0],
+  onSelect,
+  onClose,
+  children,
+}) {
   const [selectedType, setSelectedType] = useState(initialType);
   const selection = useTask((source) => onSelect({ type: selectedType, source }));
 
@@ -41,6 +47,7 @@ export function DocumentSourceSheet({ title, initialType = UPLOADABLE_DOCUMENT_T
           />
         ))}
       </Section>
+      {children}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 // A screen that holds one form. Leaving it with unsaved changes asks first.
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
@@ -13,10 +13,18 @@ import { SubmitButton } from './SubmitButton.js';
 
 /**
  * `onSubmit(values, changes)` saves, or resolves false to stay on the form. `changes` has only the edited fields, so
- * that saving them does not overwrite what someone else changed meanwhile. `onSaved(result)` then leaves the screen;
- * by default it confirms and goes back.
+ * that saving them does not overwrite what someone else changed meanwhile. `getSavedMessage(result)` is then shown,
+ * and the screen goes to `getNextPath(result)`, or back.
  */
-export function FormScreen({ title, form, submitLabel = commonText.save, onSubmit, onSaved, children }) {
+export function FormScreen({
+  title,
+  form,
+  submitLabel = commonText.save,
+  onSubmit,
+  getSavedMessage,
+  getNextPath,
+  children,
+}) {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const confirmDiscard = useDiscardConfirmation();
@@ -29,9 +37,9 @@ export function FormScreen({ title, form, submitLabel = commonText.save, onSubmi
     if (result === false || !navigation.isFocused()) return;
 
     isSaved.current = true;
-    if (onSaved) return onSaved(result);
-    showSuccess(commonText.saved);
-    navigateBack();
+    showSuccess(getSavedMessage?.(result) ?? commonText.saved);
+    if (getNextPath) router.replace(getNextPath(result));
+    else navigateBack();
   }
   const submitForm = useSubmit(form, saveValues);
 

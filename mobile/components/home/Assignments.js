@@ -10,6 +10,7 @@ import {
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useCurrentUser } from '../../contexts/UserContext.js';
+import { useAttentionCounts } from '../../hooks/attention.js';
 import { useCachedUnits, useOfflineManifest } from '../../hooks/offline.js';
 import { usePendingActionsAppliedToList } from '../../hooks/queue.js';
 import { useTemplateItems } from '../../hooks/templates.js';
@@ -19,11 +20,11 @@ import { unitText } from '../../locales/units.js';
 import { queryKeys } from '../../services/cache/queryKeys.js';
 import { sortItems } from '../../utils/collections.js';
 import { joinDetails } from '../../utils/formatting.js';
+import { AttentionSection } from '../attention/AttentionSection.js';
 import { GroupedList } from '../layout/GroupedList.js';
 import { Screen } from '../layout/Screen.js';
 import { Badge, BadgeRow } from '../ui/Badge.js';
-import { Row } from '../ui/Row.js';
-import { getStageStyle, StageBadge } from '../units/StageBadge.js';
+import { UnitRow } from '../units/UnitRow.js';
 
 function getNextStep({ user, unit, openItems }) {
   if (!hasReachedStage(unit, 'Dispatched')) return assignmentListText.notDispatched;
@@ -37,19 +38,16 @@ function AssignmentRow({ unit, templateItems }) {
   const user = useCurrentUser();
   const openItems = hasReachedStage(unit, 'Dispatched') ? findIncompleteItems(unit, templateItems) : [];
   return (
-    <Row
-      {...getStageStyle(unit.stage)}
-      title={unit.serial}
-      titleVariant="code"
+    <UnitRow
+      unit={unit}
       detail={getNextStep({ user, unit, openItems })}
       onPress={() => router.push(`/units/${unit.id}`)}
     >
       <BadgeRow>
-        <StageBadge stage={unit.stage} />
+        {unit.sitePosition && <Badge icon="location" label={unit.sitePosition} />}
         {openItems.length > 0 && <Badge label={checklistText.openItems(openItems.length)} />}
-        {unit.sitePosition && <Badge label={unit.sitePosition} />}
       </BadgeRow>
-    </Row>
+    </UnitRow>
   );
 }
 
@@ -65,6 +63,7 @@ function getSiteGroup({ siteId, siteName, siteRegion }) {
 export function Assignments() {
   const manifestQuery = useOfflineManifest();
   const { data: templateItems, error: templateError } = useTemplateItems();
+  const attentionCounts = useAttentionCounts().data?.items;
   const cachedUnits = useCachedUnits();
   const openUnits = useMemo(
     () =>
@@ -81,6 +80,7 @@ export function Assignments() {
     <Screen isTab title={assignmentListText.title} updatedAt={manifestQuery.updatedAt}>
       <GroupedList
         query={{ data: isLoaded ? units : undefined, error: manifestQuery.error ?? templateError }}
+        header={<AttentionSection counts={attentionCounts} />}
         emptyState={{ icon: 'checkmark-done', ...assignmentListText.empty }}
         getGroup={getSiteGroup}
         renderItem={(unit) => <AssignmentRow unit={unit} templateItems={templateItems} />}

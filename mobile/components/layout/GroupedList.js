@@ -18,7 +18,7 @@ function getItemId({ id }) {
 
 function ListEmptyState({ isFiltered, emptyState }) {
   const isOnline = useIsOnline();
-  if (!isFiltered) return <EmptyState {...emptyState} />;
+  if (!isFiltered) return emptyState ? <EmptyState {...emptyState} /> : null;
   return <EmptyState icon="search" {...(isOnline ? commonText.noMatches : commonText.noMatchesOffline)} />;
 }
 

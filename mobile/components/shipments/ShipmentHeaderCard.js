@@ -10,7 +10,9 @@ import { View } from 'react-native';
 import { SHIPMENT_STATUS_STYLES } from '../../constants/statusStyles.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { usePermission } from '../../contexts/UserContext.js';
+import { useSelectionOpener } from '../../hooks/bulkActions.js';
 import { useShipmentMutations } from '../../hooks/shipments.js';
+import { bulkActionText, receiptText, scanSessionText } from '../../locales/bulkActions.js';
 import { checkpointText, shipmentText, statusChangeText } from '../../locales/shipments.js';
 import { MenuSheet } from '../feedback/MenuSheet.js';
 import { Button } from '../ui/Button.js';
@@ -24,7 +26,9 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
   const canManage = usePermission('manageShipments') && isShipmentActive(shipment);
   const { changeStatus } = useShipmentMutations();
   const { showSuccess, showWarning } = useFeedback();
-  const isPlanned = shipment.status === 'Planned';
+  const openSelection = useSelectionOpener();
+  const canLoad = canManage && shipment.status === 'Planned';
+  const hasUnits = shipment.units.length > 0;
 
   function startStatusChange(status) {
     const refusal = findStatusChangeRefusal(shipment, status);
@@ -46,18 +50,21 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
     openSheet(MenuSheet, { title: statusChangeText.title, choices });
   }
 
+  const openScreen = (path) => () => router.push(`/shipments/${shipment.id}/${path}`);
+  const loadingActions = [
+    { label: shipmentText.addUnits, icon: 'add-circle-outline', onPress: () => openSheet(AddUnitsSheet, { shipment }) },
+    { label: scanSessionText.load, icon: 'scan-outline', onPress: openScreen('load') },
+  ];
+  const canReceive = hasUnits && shipment.status !== 'Cancelled';
+  const receivingAction = canReceive && {
+    label: receiptText.action,
+    icon: 'scan-outline',
+    onPress: openScreen('receive'),
+  };
   const actions = [
-    canManage &&
-      isPlanned && {
-        label: shipmentText.addUnits,
-        icon: 'add-circle-outline',
-        onPress: () => openSheet(AddUnitsSheet, { shipment }),
-      },
-    canManage && {
-      label: checkpointText.add,
-      icon: 'flag-outline',
-      onPress: () => router.push(`/shipments/${shipment.id}/checkpoint`),
-    },
+    ...(canLoad ? loadingActions : [receivingAction]),
+    canManage && { label: checkpointText.add, icon: 'flag-outline', onPress: openScreen('checkpoint') },
+    hasUnits && { label: bulkActionText.action, icon: 'layers-outline', onPress: () => openSelection(shipment.units) },
   ];
 
   return (
@@ -70,7 +77,7 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
         <Text isSecondary>{shipmentText.route(shipment)}</Text>
       </View>
       {canManage && <Button label={statusChangeText.title} onPress={chooseStatus} />}
-      <CardActions actions={actions} />
+      <CardActions actions={actions} actionWidth={canLoad ? 110 : 76} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { ShipmentBadges } from './ShipmentBadges.js';
 
-export function ShipmentRow({ shipment, onPress }) {
+export function ShipmentRow({ shipment, onPress, children }) {
   return (
     <Row
       {...SHIPMENT_STATUS_STYLES[shipment.status]}
@@ -21,6 +21,7 @@ export function ShipmentRow({ shipment, onPress }) {
             {formatCount(shipment.unitCount, 'unit')}
           </Text>
         )}
+        {children}
       </ShipmentBadges>
     </Row>
   );

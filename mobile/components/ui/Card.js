@@ -7,7 +7,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const ACTION_WIDTH = 70;
+const DEFAULT_ACTION_WIDTH = 70;
 
 export function Card({ style, children }) {
   const { colors } = useTheme();
@@ -19,13 +19,13 @@ export function Card({ style, children }) {
 }
 
 /** `actions` are `{ label, icon, onPress, isLoading? }`; falsy elements are omitted. */
-export function CardActions({ actions }) {
+export function CardActions({ actions, actionWidth = DEFAULT_ACTION_WIDTH }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const availableActions = actions.filter(Boolean);
   if (availableActions.length === 0) return null;
 
-  const actionStyle = [styles.action, { flexBasis: ACTION_WIDTH * fontScale, backgroundColor: colors.raised }];
+  const actionStyle = [styles.action, { flexBasis: actionWidth * fontScale, backgroundColor: colors.raised }];
   return (
     <View style={styles.actions}>
       {availableActions.map(({ label, icon, isLoading, onPress }) => (

@@ -19,9 +19,22 @@ function SelectionIcon({ role, isChecked }) {
 
 /**
  * `role` 'checkbox' or 'radio' makes the row a choice that shows `isChecked`. `children` appear below the text.
- * `control` is a button of its own, beside the pressable area.
+ * `badge` ends the title's line, in place of the chevron. `control` is a button of its own, beside the pressable area.
  */
-export function Row({ title, titleVariant, detail, icon, tone, value, role, isChecked, control, onPress, children }) {
+export function Row({
+  title,
+  titleVariant,
+  badge,
+  detail,
+  icon,
+  tone,
+  value,
+  role,
+  isChecked,
+  control,
+  onPress,
+  children,
+}) {
   const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   return (
@@ -29,7 +42,12 @@ export function Row({ title, titleVariant, detail, icon, tone, value, role, isCh
       <Container role={role} aria-checked={isChecked} onPress={onPress && (() => onPress())} style={styles.row}>
         {icon && fontScale <= MAX_SCALE_WITH_ICON && <IconTile name={icon} tone={tone} />}
         <View style={styles.text}>
-          <Text variant={titleVariant}>{title}</Text>
+          <View style={styles.titleLine}>
+            <Text variant={titleVariant} style={styles.wrappingText}>
+              {title}
+            </Text>
+            {badge}
+          </View>
           {Boolean(detail) && (
             <Text variant="detail" isSecondary>
               {detail}
@@ -39,7 +57,7 @@ export function Row({ title, titleVariant, detail, icon, tone, value, role, isCh
         </View>
         {value !== undefined && <Text variant="button">{value}</Text>}
         {role && <SelectionIcon role={role} isChecked={isChecked} />}
-        {onPress && !role && !control && <Icon name="chevron-forward" size={16} />}
+        {onPress && !role && !control && !badge && <Icon name="chevron-forward" size={16} />}
       </Container>
       {control && <View style={styles.control}>{control}</View>}
     </View>
@@ -50,7 +68,7 @@ export function ValueRow({ label, value, valueVariant }) {
   return (
     <View accessible style={styles.valueRow}>
       <Text isSecondary>{label}</Text>
-      <Text selectable variant={valueVariant} style={styles.value}>
+      <Text selectable variant={valueVariant} style={styles.wrappingText}>
         {value}
       </Text>
     </View>
@@ -69,6 +87,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.medium,
   },
   text: { flex: 1, gap: 3 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.tight,
+  },
   control: { flexDirection: 'row', paddingRight: SPACING.small },
   valueRow: {
     flexDirection: 'row',
@@ -77,5 +102,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.gutter,
     padding: SPACING.gutter,
   },
-  value: { maxWidth: '100%' },
+  wrappingText: { maxWidth: '100%' },
 });

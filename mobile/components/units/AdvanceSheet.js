@@ -10,28 +10,33 @@ import { TextField } from '../forms/TextField.js';
 
 const formSchema = advanceSchema.pick({ note: true });
 
+export function AdvanceFormSheet({ onSubmit, ...sheetProps }) {
+  const form = useSchemaForm(formSchema, { note: '' });
+  return (
+    <FormSheet {...sheetProps} form={form} onSubmit={({ note }) => onSubmit(note)}>
+      <TextField name="note" label={commonText.note} isOptional />
+    </FormSheet>
+  );
+}
+
 /** `unit` is the unit as it was when the sheet opened, so a move by someone else meanwhile becomes a conflict. */
 export function AdvanceSheet({ unit, onAdvanced, onClose }) {
-  const form = useSchemaForm(formSchema, { note: '' });
   const { advanceUnit } = useUnitMutations();
   const { showSuccess } = useFeedback();
 
-  async function submitAdvance({ note }) {
+  async function submitAdvance(note) {
     await advanceUnit(unit, note);
     showSuccess(stageText.moved(unit.serial, getNextStage(unit.stage)));
     onAdvanced?.();
   }
 
   return (
-    <FormSheet
+    <AdvanceFormSheet
       title={stageText.advance(unit.stage)}
       message={stageText.advanceExplanation(unit)}
-      form={form}
       submitLabel={stageText.confirmAdvance}
       onSubmit={submitAdvance}
       onClose={onClose}
-    >
-      <TextField name="note" label={commonText.note} isOptional />
-    </FormSheet>
+    />
   );
 }

@@ -9,30 +9,26 @@ import { CheckboxField } from '../forms/CheckboxField.js';
 import { FormSheet } from '../forms/FormSheet.js';
 import { TextField } from '../forms/TextField.js';
 
+const formSchema = revertSchema.omit({ fromStage: true });
+
+export function RevertFormSheet(sheetProps) {
+  const form = useSchemaForm(formSchema, { note: '', resetChecklist: false });
+  return (
+    <FormSheet {...sheetProps} form={form} submitLabel={stageText.confirmRevert}>
+      <TextField name="note" label={commonText.reason} multiline />
+      <CheckboxField name="resetChecklist" label={stageText.resetChecklist} hint={stageText.resetChecklistHint} />
+    </FormSheet>
+  );
+}
+
 export function RevertSheet({ unit, onClose }) {
-  const form = useSchemaForm(revertSchema, { fromStage: unit.stage, note: '', resetChecklist: false });
   const { revertUnit } = useUnitMutations();
   const { showSuccess } = useFeedback();
 
   async function submitRevert(fields) {
-    await revertUnit(unit, fields);
+    await revertUnit(unit, { ...fields, fromStage: unit.stage });
     showSuccess(stageText.moved(unit.serial, getPreviousStage(unit.stage)));
   }
 
-  return (
-    <FormSheet
-      title={stageText.revert(unit.stage)}
-      form={form}
-      submitLabel={stageText.confirmRevert}
-      onSubmit={submitRevert}
-      onClose={onClose}
-    >
-      <TextField name="note" label={commonText.reason} multiline />
-      <CheckboxField
-        name="resetChecklist"
-        label={stageText.resetChecklist(unit.stage)}
-        hint={stageText.resetChecklistHint}
-      />
-    </FormSheet>
-  );
+  return <RevertFormSheet title={stageText.revert(unit.stage)} onSubmit={submitRevert} onClose={onClose} />;
 }

@@ -4,8 +4,10 @@ import { router } from 'expo-router';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useCurrentUser } from '../../contexts/UserContext.js';
 import { useUnitMutations } from '../../hooks/units.js';
-import { auditText, stageText, unitText } from '../../locales/units.js';
+import { labelText } from '../../locales/bulkActions.js';
 import { defectText } from '../../locales/defects.js';
+import { auditText, stageText, unitText } from '../../locales/units.js';
+import { LabelSheet } from '../bulk/LabelSheet.js';
 import { MenuSheet } from '../feedback/MenuSheet.js';
 import { ReasonSheet } from '../forms/ReasonSheet.js';
 import { RevertSheet } from './RevertSheet.js';
@@ -39,6 +41,11 @@ export function UnitMenuSheet({ unit, openSheet, onClose }) {
   const choices = [
     !unit.archivedAt && { title: defectText.report, icon: 'warning', onPress: openScreen('defects/new') },
     canChange('registerUnits') && { title: unitText.edit, icon: 'create', onPress: openScreen('edit') },
+    canChange('registerUnits') && {
+      title: labelText.print,
+      icon: 'print',
+      onPress: () => openSheet(LabelSheet, { units: [unit] }),
+    },
     hasPermission(user, 'readAuditTrail') && { title: auditText.title, icon: 'time', onPress: openScreen('changes') },
     canChange('revertUnits') &&
       getPreviousStage(unit.stage) && {

@@ -1,28 +1,23 @@
-// A unit in a list: serial, model and site, stage and assignee.
+// A unit in a list: serial, stage, assignee and site.
 import { unitText } from '../../locales/units.js';
 import { joinDetails } from '../../utils/formatting.js';
-import { BadgeRow } from '../ui/Badge.js';
 import { Row } from '../ui/Row.js';
-import { Text } from '../ui/Text.js';
 import { getStageStyle, StageBadge } from './StageBadge.js';
 
-/** `children` are further badges. */
-export function UnitRow({ unit, children, ...rowProps }) {
+export function UnitRow({ unit, ...rowProps }) {
+  const detail = joinDetails(
+    unit.assignedEngineerName ?? unitText.unassigned,
+    unit.siteName ?? unit.model,
+    unit.sitePosition,
+  );
   return (
     <Row
       {...getStageStyle(unit.stage)}
       title={unit.serial}
       titleVariant="code"
-      detail={joinDetails(unit.model, unit.siteName, unit.sitePosition)}
+      badge={<StageBadge stage={unit.stage} />}
+      detail={detail}
       {...rowProps}
-    >
-      <BadgeRow>
-        <StageBadge stage={unit.stage} />
-        {children}
-        <Text variant="detail" isSecondary>
-          {unit.assignedEngineerName ?? unitText.unassigned}
-        </Text>
-      </BadgeRow>
-    </Row>
+    />
   );
 }

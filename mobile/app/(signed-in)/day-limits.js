@@ -1,0 +1,1 @@
+export { StageDayLimitsScreen as default } from '../../screens/StageDayLimitsScreen.js';

@@ -1,0 +1,1 @@
+export { LoadShipmentScreen as default } from '../../../../screens/LoadShipmentScreen.js';

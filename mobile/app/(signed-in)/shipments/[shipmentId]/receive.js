@@ -1,0 +1,1 @@
+export { ReceiveShipmentScreen as default } from '../../../../screens/ReceiveShipmentScreen.js';

@@ -1,0 +1,1 @@
+export { SiteAcceptanceScreen as default } from '../../../../screens/SiteAcceptanceScreen.js';

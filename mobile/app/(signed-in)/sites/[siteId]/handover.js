@@ -1,0 +1,1 @@
+export { SiteHandoverScreen as default } from '../../../../screens/SiteHandoverScreen.js';

@@ -1,0 +1,1 @@
+export { ImportSitesScreen as default } from '../../../screens/ImportScreen.js';

@@ -1,0 +1,1 @@
+export { ImportUnitsScreen as default } from '../../../screens/ImportScreen.js';

@@ -1,0 +1,1 @@
+export { ScanRegistrationScreen as default } from '../../../screens/ScanRegistrationScreen.js';

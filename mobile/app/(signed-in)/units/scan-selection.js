@@ -1,0 +1,1 @@
+export { ScanSelectionScreen as default } from '../../../screens/ScanSelectionScreen.js';
