@@ -1,5 +1,6 @@
 // Tests inviting, listing and changing users.
 import { ApiError } from '@cellhaul/domain';
+import { pino } from 'pino';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { countStatuses, expectApiError, getIds } from './support/assertions.js';
 import { getSuccessBody } from './support/fixtures.js';
@@ -9,7 +10,7 @@ import { createTestContext, UNKNOWN_ID } from './support/testContext.js';
 const LOCK_WAIT_TIMEOUT_MS = 30_000;
 
 const { server, adminClient, managerClient, operationsClient, archiveUnit, seedUnit, queryRows } =
-  await createTestContext();
+  await createTestContext({ logger: pino({ level: 'silent' }) });
 
 function updateUser(client, user, changes) {
   return client.patch(`/users/${user.id}`, changes);

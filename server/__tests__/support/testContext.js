@@ -16,8 +16,9 @@ function getStageChanges(unitId, stage) {
   return enteredStages.map((toStage) => ({ unitId, fromStage: getPreviousStage(toStage), toStage }));
 }
 
-export async function createTestContext() {
-  const server = await createTestServer();
+/** `appOptions` are passed to `createTestServer`. */
+export async function createTestContext(appOptions) {
+  const server = await createTestServer(appOptions);
   afterAll(server.close);
   const database = createDatabase({ pool: server.pool });
   const managerClient = await server.createClient('manager');
