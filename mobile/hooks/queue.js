@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useCurrentUser, useServices } from '../contexts/UserContext.js';
-import { applyPendingActions } from '../services/queue/projection.js';
+import { projectRecord } from '../services/queue/projection.js';
 import { getRecordId } from '../services/queue/scheduling.js';
 import { groupItems } from '../utils/collections.js';
 
@@ -23,7 +23,8 @@ export function useQueuedAction(recordId) {
 }
 
 export function useQueueCounts() {
-  const selectCounts = useShallow(({ actions }) => ({
+  const selectCounts = useShallow(({ actions, hasLoadFailed }) => ({
+    hasLoadFailed,
     unsentCount: actions.filter(isUnsent).length,
     failedCount: actions.filter(({ status }) => status === 'failed').length,
   }));
@@ -36,12 +37,17 @@ export function useSendProgress(actionId) {
   return useStore(store, ({ activeActionId, uploadProgress }) => (activeActionId === actionId ? uploadProgress : null));
 }
 
+/** Returns how many requests for the action have lost the connection since the app was launched. */
+export function useInterruptionCount(actionId) {
+  return useStore(useServices().queueProcessor.store, ({ interruptionCounts }) => interruptionCounts[actionId] ?? 0);
+}
+
 /** Returns `query`, whose data is a unit or shipment detail, with the record's pending actions applied. */
 export function usePendingActionsApplied(query) {
   const user = useCurrentUser();
   const record = query.data;
   const actions = useQueuedActions((action) => getRecordId(action) === record?.id);
-  const data = useMemo(() => record && applyPendingActions(record, actions, user), [record, actions, user]);
+  const data = useMemo(() => projectRecord({ record, detail: record, actions, user }), [record, actions, user]);
   return { ...query, data };
 }
 
@@ -54,9 +60,8 @@ export function usePendingActionsAppliedToList(records, getQueryKey) {
   return useMemo(() => {
     const actionsByRecordId = new Map(groupItems(actions, getRecordId));
     return records?.map((record) => {
-      // A row lacks the nested lists that a projection reads; the cached detail supplies them.
       const detail = actionsByRecordId.has(record.id) && queryClient.getQueryData(getQueryKey(record.id));
-      return detail ? applyPendingActions({ ...detail, ...record }, actionsByRecordId.get(record.id), user) : record;
+      return detail ? projectRecord({ record, detail, actions: actionsByRecordId.get(record.id), user }) : record;
     });
   }, [records, actions, queryClient, getQueryKey, user]);
 }

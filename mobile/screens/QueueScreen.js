@@ -11,10 +11,10 @@ import { Text } from '../components/ui/Text.js';
 import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useServices } from '../contexts/UserContext.js';
 import { useTask } from '../hooks/queries.js';
-import { isUnsent, useQueuedActions } from '../hooks/queue.js';
+import { isUnsent, useInterruptionCount, useQueueCounts, useQueuedActions } from '../hooks/queue.js';
 import { commonText } from '../locales/common.js';
 import { queueText } from '../locales/queue.js';
-import { findBlockedActionIds, getRecordId } from '../services/queue/scheduling.js';
+import { createSchedule, getRecordId } from '../services/queue/scheduling.js';
 import { groupItems } from '../utils/collections.js';
 import { formatRecentTime, joinDetails } from '../utils/formatting.js';
 
@@ -31,7 +31,12 @@ const ICONS_BY_KIND = {
   addReceipt: 'clipboard',
 };
 
-function FailureActions({ action }) {
+// A lost connection never makes an action fail. One that a proxy always cuts off must still be possible to discard.
+const STALLED_INTERRUPTION_COUNT = 3;
+const EMPTY_STATE = { icon: 'cloud-done', tone: 'success', ...queueText.empty };
+const UNREADABLE_STATE = { icon: 'alert-circle', tone: 'danger', ...queueText.unreadable };
+
+function FailureActions({ action, reason }) {
   const { queue } = useServices();
   const { askConfirmation } = useFeedback();
   const retry = useTask(() => queue.retryAction(action));
@@ -42,15 +47,27 @@ function FailureActions({ action }) {
   return (
     <>
       <Text variant="label" tone="danger">
-        {action.error.message}
+        {reason}
       </Text>
       <ButtonRow
         buttons={[
-          { label: commonText.retry, tone: 'accent', onPress: retry.run },
+          action.status === 'failed' && { label: commonText.retry, tone: 'accent', onPress: retry.run },
           { label: queueText.discard, tone: 'neutral', onPress: discard.run },
         ]}
       />
     </>
+  );
+}
+
+function ActionExplanation({ action, isBlocked }) {
+  const isStalled = useInterruptionCount(action.id) >= STALLED_INTERRUPTION_COUNT;
+  if (action.status === 'failed') return <FailureActions action={action} reason={action.error.message} />;
+  if (isStalled) return <FailureActions action={action} reason={queueText.interrupted} />;
+  if (!isBlocked && !action.error) return null;
+  return (
+    <Text variant="detail" isSecondary>
+      {isBlocked ? queueText.blocked : queueText.retrying}
+    </Text>
   );
 }
 
@@ -65,12 +82,7 @@ function ActionRow({ action, isBlocked }) {
     >
       {action.file?.mimeType.startsWith('image/') && <PhotoStrip photoUrls={[getPhotoUrl(action.id)]} />}
       <SyncBadge action={action} />
-      {isBlocked && (
-        <Text variant="detail" isSecondary>
-          {queueText.blocked}
-        </Text>
-      )}
-      {isFailed && <FailureActions action={action} />}
+      <ActionExplanation action={action} isBlocked={isBlocked} />
     </Row>
   );
 }
@@ -78,7 +90,8 @@ function ActionRow({ action, isBlocked }) {
 export function QueueScreen() {
   const { queue } = useServices();
   const actions = useQueuedActions(isUnsent);
-  const blockedIds = findBlockedActionIds(actions);
+  const { hasLoadFailed } = useQueueCounts();
+  const { blockedIds } = createSchedule(actions);
   const failedActions = actions.filter(({ status }) => status === 'failed');
   const retry = useTask(() => Promise.all(failedActions.map(queue.retryAction)));
 
@@ -89,7 +102,7 @@ export function QueueScreen() {
     >
       <GroupedList
         query={{ data: groupItems(actions, getRecordId).flatMap(([, recordActions]) => recordActions) }}
-        emptyState={{ icon: 'cloud-done', tone: 'success', ...queueText.empty }}
+        emptyState={hasLoadFailed ? UNREADABLE_STATE : EMPTY_STATE}
         getGroup={(action) => ({ id: getRecordId(action), title: action.subject })}
         renderItem={(action) => <ActionRow action={action} isBlocked={blockedIds.has(action.id)} />}
       />

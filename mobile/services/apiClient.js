@@ -25,15 +25,22 @@ function createForeignResponseError(status) {
 function createIdleTimeout(timeoutMs) {
   const controller = new AbortController();
   let timer;
+  let isCleared = false;
   function restartTimer() {
     clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), timeoutMs);
+    // axios can report the last progress event after the response.
+    if (!isCleared) timer = setTimeout(() => controller.abort(), timeoutMs);
+  }
+  function clearTimer() {
+    isCleared = true;
+    clearTimeout(timer);
   }
   restartTimer();
-  return { signal: controller.signal, restart: restartTimer, clear: () => clearTimeout(timer) };
+  return { signal: controller.signal, restart: restartTimer, clear: clearTimer };
 }
 
-export function createApiClient({ apiUrl, adapters, token, onUnauthorized, onReachabilityChange }) {
+/** `trackRequest` is that of the connection service. */
+export function createApiClient({ apiUrl, adapters, token, onUnauthorized, trackRequest }) {
   const authorizationHeaders = token ? { Authorization: `Bearer ${token}` } : {};
   const http = createAxios({ baseURL: apiUrl, validateStatus: null });
 
@@ -53,19 +60,21 @@ export function createApiClient({ apiUrl, adapters, token, onUnauthorized, onRea
 
   async function getResponse({ idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS, onProgress, ...config }) {
     const timeout = createIdleTimeout(idleTimeoutMs);
-    function handleUploadProgress({ progress }) {
+    const reportOutcome = trackRequest?.();
+    function handleUploadProgress({ progress = 0 }) {
       timeout.restart();
       onProgress(progress);
     }
 
     try {
-      const onUploadProgress = onProgress && handleUploadProgress;
-      const response = await http.request({ ...config, signal: timeout.signal, onUploadProgress });
+      const listeners = { onUploadProgress: onProgress && handleUploadProgress, onDownloadProgress: timeout.restart };
+      const response = await http.request({ ...config, ...listeners, signal: timeout.signal });
       if (!isApiResponse(response)) throw createForeignResponseError(response.status);
+      reportOutcome?.(true);
       return response;
     } catch (cause) {
       const error = isAxiosError(cause) ? new NetworkError({ cause }) : cause;
-      if (error instanceof NetworkError) onReachabilityChange?.(false);
+      if (error instanceof NetworkError) reportOutcome?.(false);
       throw error;
     } finally {
       timeout.clear();
@@ -75,7 +84,6 @@ export function createApiClient({ apiUrl, adapters, token, onUnauthorized, onRea
   /** `config` is an axios request config, with `idleTimeoutMs` and `onProgress(fraction)` as additions. */
   async function sendRequest(config) {
     const { status, data } = await getResponse(config);
-    onReachabilityChange?.(true);
     if (status < 300) return data;
 
     if (status === 401) onUnauthorized?.();

@@ -5,22 +5,51 @@ import { queryKeys } from './cache/queryKeys.js';
 import { createAdvanceAction, createChecklistAction } from './queue/actions.js';
 import { applyPendingActions } from './queue/projection.js';
 
+/**
+ * Calls `sendRequest(units)` and `queueActions(units)`, each with its share of `units`, and merges their results.
+ * A request would overtake a unit's unsent work, so such a unit is queued, as every unit is offline.
+ */
+export async function sendOrQueue({ connection, queue }, units, { sendRequest, queueActions }) {
+  if (!connection.isOnline()) return queueActions(units);
+
+  const unsentActions = queue.getActions().filter(({ status }) => status !== 'conflict');
+  const queuedIds = new Set(unsentActions.map(({ payload }) => payload.unitId));
+  const syncedUnits = units.filter(({ id }) => !queuedIds.has(id));
+  if (syncedUnits.length === 0) return queueActions(units);
+
+  const sent = await sendRequest(syncedUnits);
+  const queued = await queueActions(units.filter(({ id }) => queuedIds.has(id)));
+  return {
+    succeededUnitIds: [...sent.succeededUnitIds, ...queued.succeededUnitIds],
+    refusals: [...sent.refusals, ...queued.refusals],
+  };
+}
+
+/** Returns the cached detail of `listedUnit` with its pending actions applied, or undefined. */
+function findUnitDetail({ queue, queryClient, user }, listedUnit) {
+  const detail = queryClient.getQueryData(queryKeys.unit(listedUnit.id));
+  if (!detail) return undefined;
+
+  const newestDetail = listedUnit.updatedAt > detail.updatedAt ? { ...detail, ...listedUnit } : detail;
+  const pendingActions = queue.getActions().filter(({ payload }) => payload.unitId === listedUnit.id);
+  return applyPendingActions(newestDetail, pendingActions, user);
+}
+
 /** `planActions(detail, listedUnit)` returns `{ refusal, actions }`. The result has the shape of the bulk endpoints'. */
-async function queueForEachUnit({ queue, queryClient, user }, units, planActions) {
+async function queueForEachUnit(services, units, planActions) {
   const succeededUnitIds = [];
   const refusals = [];
   for (const unit of units) {
-    const cachedDetail = queryClient.getQueryData(queryKeys.unit(unit.id));
-    const pendingActions = queue.getActions().filter(({ payload }) => payload.unitId === unit.id);
-    const { refusal, actions } = cachedDetail
-      ? planActions(applyPendingActions(cachedDetail, pendingActions, user), unit)
+    const detail = findUnitDetail(services, unit);
+    const { refusal, actions } = detail
+      ? planActions(detail, unit)
       : { refusal: new ApiError('UNIT_NOT_FOUND', { message: errorText.notOnPhone.title }) };
 
     if (refusal) {
       refusals.push({ unitId: unit.id, serial: unit.serial, code: refusal.code, message: refusal.message });
       continue;
     }
-    for (const action of actions) await queue.enqueueAction(action);
+    for (const action of actions) await services.queue.enqueueAction(action);
     succeededUnitIds.push(unit.id);
   }
   return { succeededUnitIds, refusals };
@@ -29,8 +58,8 @@ async function queueForEachUnit({ queue, queryClient, user }, units, planActions
 export function queueAdvances(services, { units, note }) {
   const { user, queryClient } = services;
   const templateItems = queryClient.getQueryData(queryKeys.templateItems);
-  return queueForEachUnit(services, units, (unit, { stage: fromStage }) => ({
-    refusal: findAdvanceRefusal({ user, unit, templateItems, fromStage }),
+  return queueForEachUnit(services, units, (unit, { stage: fromStage, revertCount }) => ({
+    refusal: findAdvanceRefusal({ user, unit, templateItems, fromStage, revertCount }),
     actions: [createAdvanceAction(unit, note)],
   }));
 }

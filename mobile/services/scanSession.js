@@ -1,11 +1,20 @@
 // The scans of one continuous scanning session. Each is stored under its own key before it is confirmed.
+import { getCodeKey, unitSchema } from '@cellhaul/domain';
 import { createStore } from 'zustand';
+import { getCodeLabel } from '../utils/labelFields.js';
 import { StorageError } from './errors.js';
 
 const SCAN_FORMAT_VERSION = 1;
 
 function throwStorageError(cause) {
   throw new StorageError({ cause });
+}
+
+/** Returns the scan of a `code` that matches no known unit. The model and batch codes beside a label are refused. */
+export function createUnmatchedScan(code) {
+  const label = getCodeLabel(code);
+  const refusal = unitSchema.shape.qrCode.safeParse(code).error?.issues[0].message;
+  return { id: getCodeKey(label), label, code, refusal };
 }
 
 /** A scan is `{ id, label, ... }`. Two scans with the same `id` name the same unit. */
@@ -43,11 +52,13 @@ export function createScanSession({ storage, userId, sessionName }) {
   }
 
   function removeScans(scans) {
+    const scanIds = new Set(scans.map(({ id }) => id));
     return runExclusively(async () => {
-      await storage.multiRemove(scans.map(getKey));
-      store.setState({ scans: getScans().filter((scan) => !scans.includes(scan)) });
+      const removedScans = getScans().filter(({ id }) => scanIds.has(id));
+      await storage.multiRemove(removedScans.map(getKey));
+      store.setState({ scans: getScans().filter(({ id }) => !scanIds.has(id)) });
     });
   }
 
-  return { store, loadScans: () => runExclusively(getScans), addScan, removeScans };
+  return { store, loadScans: () => runExclusively(ensureLoaded), addScan, removeScans };
 }

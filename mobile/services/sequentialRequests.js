@@ -11,8 +11,8 @@ export async function requestForEachUnit(units, sendRequest, signal) {
   for (const [index, unit] of units.entries()) {
     if (signal?.aborted) break;
     try {
-      const record = await sendRequest(unit, index);
-      succeededUnitIds.push(unit.id ?? record.id);
+      await sendRequest(unit, index);
+      succeededUnitIds.push(unit.id);
     } catch (error) {
       const isRefusal = error instanceof ApiError && [400, 409, 413].includes(error.status);
       if (!isRefusal) throw error;

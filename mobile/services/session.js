@@ -19,9 +19,8 @@ export function createSessionService({ apiUrl, adapters }) {
     store.setState({ isLoaded: true });
   }
 
-  async function saveSession(session) {
-    await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
-    store.setState({ session, wasRevoked: false });
+  function saveSession(session) {
+    return secureStore.setItem(SESSION_KEY, JSON.stringify(session));
   }
 
   function requestCode(email) {
@@ -29,20 +28,26 @@ export function createSessionService({ apiUrl, adapters }) {
   }
 
   async function verifyCode(email, code) {
-    await saveSession(await api.sendRequest({ method: 'post', url: '/auth/verify', data: { email, code } }));
+    const session = await api.sendRequest({ method: 'post', url: '/auth/verify', data: { email, code } });
+    await saveSession(session);
+    store.setState({ session, wasRevoked: false });
   }
 
+  /** This and `clearSession` change `store` before they await, so that an update cannot restore a cleared session. */
   async function updateUser(user) {
     const { session } = store.getState();
     const isChanged =
       session?.user.id === user.id && (session.user.name !== user.name || session.user.role !== user.role);
-    if (isChanged) await saveSession({ ...session, user });
+    if (!isChanged) return;
+    store.setState({ session: { ...session, user } });
+    // The next launch fetches the user again.
+    await saveSession({ ...session, user }).catch((error) => console.warn('Storing the changed user failed', error));
   }
 
   /** `wasRevoked` is true when the server ended the session, which the sign-in screen then explains. */
   async function clearSession({ wasRevoked }) {
-    await secureStore.removeItem(SESSION_KEY);
     store.setState({ session: null, wasRevoked });
+    await secureStore.removeItem(SESSION_KEY);
   }
 
   return { store, loadSession, requestCode, verifyCode, updateUser, clearSession };

@@ -3,17 +3,17 @@ import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/
 import { AppState } from 'react-native';
 import { createApiClient } from './apiClient.js';
 import { createCachedUnits } from './cache/cachedUnits.js';
+import { cacheConfirmedAction } from './cache/confirmedActions.js';
 import { createCachePersistence } from './cache/persistence.js';
-import { queryKeys } from './cache/queryKeys.js';
 import { createRefresher } from './cache/refresher.js';
 import { createConnection } from './connection.js';
-import { ignoreRequestError } from './errors.js';
+import { ignoreRequestError, isAccessError } from './errors.js';
 import { startLiveUpdates } from './liveUpdates.js';
 import { createPhotoCapture } from './photoCapture.js';
 import { createPositionSharing } from './positionSharing.js';
 import { createQueueProcessor } from './queue/processor.js';
-import { applyPendingActions } from './queue/projection.js';
 import { createQueue } from './queue/queue.js';
+import { getRecordId } from './queue/scheduling.js';
 import { createQueueStorage } from './queue/storage.js';
 
 /** `onError(error)` reports a failure of background work, and `onQueryError(error, query)` that of a query. */
@@ -28,11 +28,11 @@ export function createUserServices({ apiUrl, adapters, session, clearSession, on
     adapters,
     token,
     onUnauthorized: () => endSession({ wasRevoked: true }).catch(onError),
-    onReachabilityChange: connection.setOnline,
+    trackRequest: connection.trackRequest,
   });
 
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: onQueryError }),
+    queryCache: new QueryCache({ onError: handleQueryError }),
     defaultOptions: {
       queries: { gcTime: Infinity, retry: false },
       mutations: { gcTime: 0, networkMode: 'always' },
@@ -49,21 +49,22 @@ export function createUserServices({ apiUrl, adapters, session, clearSession, on
     queueStorage,
     api,
     connection,
-    onActionApplied: cacheAppliedAction,
+    onActionApplied: handleAppliedAction,
     onError,
   });
   const photoCapture = createPhotoCapture({ adapters, queue, userId: user.id });
   const positionSharing = createPositionSharing({ api, location: adapters.location, onError });
 
-  /** Moves a confirmed change into the cache, so that it stays on screen if the connection ends before the refetch. */
-  async function cacheAppliedAction(action) {
-    const { unitId, shipmentId } = action.payload;
-    const queryKey = unitId ? queryKeys.unit(unitId) : queryKeys.shipment(shipmentId);
-    // A refetch that started before the write would overwrite the change.
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, (record) => record && applyPendingActions(record, [action], user));
+  /** Refused data is deleted rather than hidden, or it would reappear when a later error replaces the refusal. */
+  function handleQueryError(error, query) {
+    if (isAccessError(error)) query.setState({ data: undefined });
+    onQueryError(error, query);
+  }
+
+  async function handleAppliedAction(action) {
+    await cacheConfirmedAction({ queryClient, user }, action);
     await cachePersistence.flushChanges();
-    refresher.scheduleRefresh({ recordId: unitId ?? shipmentId });
+    refresher.scheduleRefresh({ recordId: getRecordId(action) });
   }
 
   /** A queue that fails to load reports it in its store, and does not keep the app from opening. */
@@ -79,7 +80,7 @@ export function createUserServices({ apiUrl, adapters, session, clearSession, on
   }
 
   function handleAppStateChange(appState) {
-    focusManager.setFocused(appState === 'active');
+    focusManager.setFocused(appState !== 'background');
     if (appState !== 'active') return;
     connection.checkConnection();
     queueProcessor.processQueue();
@@ -100,6 +101,8 @@ export function createUserServices({ apiUrl, adapters, session, clearSession, on
       refresher.cancelRefresh,
       () => appStateSubscription.remove(),
     ];
+    // focusManager is global, and still has the state in which the previous user's services stopped.
+    handleAppStateChange(AppState.currentState);
     photoCapture.recoverPhotos().catch(onError);
   }
 
@@ -112,11 +115,12 @@ export function createUserServices({ apiUrl, adapters, session, clearSession, on
     if (isSessionEnded) return;
     isSessionEnded = true;
     stopServices();
-    await Promise.all([
-      cachePersistence.deleteCache(),
-      adapters.imageCache.clearImages(),
-      clearSession({ wasRevoked }),
-    ]);
+    try {
+      await Promise.all([cachePersistence.deleteCache(), adapters.imageCache.clearImages()]);
+    } finally {
+      // The session is cleared last, so that a kill in between cannot leave a signed-out phone with the user's data.
+      await clearSession({ wasRevoked });
+    }
   }
 
   /** Does not wait for the server. If the request is lost, the session expires there by itself. */

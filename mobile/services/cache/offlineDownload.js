@@ -1,40 +1,86 @@
 // Downloads the records that the user needs without a connection, skipping those whose cached version is current.
-import { hasPermission, MAX_OFFLINE_BATCH_SIZE } from '@cellhaul/domain';
+import { hasPermission, isShipmentActive, MAX_OFFLINE_BATCH_SIZE } from '@cellhaul/domain';
+import { isAccessError } from '../errors.js';
 import { queryKeys } from './queryKeys.js';
+import { listRows } from './queryState.js';
+
+function findOutdatedIds(queryClient, versions, getQueryKey) {
+  const isOutdated = ({ id, version }) => queryClient.getQueryData(getQueryKey(id))?.version !== version;
+  return versions.filter(isOutdated).map(({ id }) => id);
+}
+
+/** Caches the result of `fetchRecords`, except for a record whose query got newer data or a refusal while it was running. */
+async function cacheRecords(queryClient, { recordIds, getQueryKey, fetchRecords }) {
+  function getResultCount(recordId) {
+    const { dataUpdateCount = 0, errorUpdateCount, error } = queryClient.getQueryState(getQueryKey(recordId)) ?? {};
+    return dataUpdateCount + (isAccessError(error) ? errorUpdateCount : 0);
+  }
+
+  const initialCountsById = new Map(recordIds.map((id) => [id, getResultCount(id)]));
+  for (const record of await fetchRecords()) {
+    const isNewest = getResultCount(record.id) === initialCountsById.get(record.id);
+    if (isNewest) queryClient.setQueryData(getQueryKey(record.id), record);
+  }
+}
+
+/** Removes an engineer's copies of the units outside `manifest`. The refetch of a visible screen does so for its own. */
+function removeUnassignedUnits(queryClient, manifest) {
+  const assignedIds = new Set(manifest.units.map(({ id }) => id));
+  function hasUnassignedUnit({ queryKey: [resource, unitId], state }) {
+    if (resource === 'unit') return !assignedIds.has(unitId);
+    return listRows(state.data).some(({ id, serial }) => serial && !assignedIds.has(id));
+  }
+  queryClient.removeQueries({ type: 'inactive', predicate: hasUnassignedUnit });
+}
+
+async function downloadUnits({ api, queryClient, cachePersistence, user }, manifest, signal) {
+  const unitIds = findOutdatedIds(queryClient, manifest.units, queryKeys.unit);
+  while (unitIds.length > 0 && !signal.aborted) {
+    const recordIds = unitIds.splice(0, MAX_OFFLINE_BATCH_SIZE);
+    async function fetchRecords() {
+      const { items } = await api.get('/offline/units', { unitIds: recordIds.join() });
+      // The download that replaced this one may have removed these units.
+      return signal.aborted ? [] : items;
+    }
+    await cacheRecords(queryClient, { recordIds, getQueryKey: queryKeys.unit, fetchRecords });
+    await cachePersistence.flushChanges();
+
+    // The later units would not fit either. An engineer still needs them in memory, from where Home lists them.
+    const isEvicted = (queryKey) => queryClient.getQueryData(queryKey) && !cachePersistence.isStored(queryKey);
+    if (hasPermission(user, 'readAllUnits') && recordIds.map(queryKeys.unit).every(isEvicted)) return;
+  }
+}
+
+/** A cached shipment that has left the manifest is downloaded once more, so that it is no longer shown as active. */
+async function downloadShipments({ api, queryClient }, manifest, signal) {
+  const activeIds = new Set(manifest.shipments.map(({ id }) => id));
+  const endedIds = queryClient
+    .getQueriesData({ queryKey: queryKeys.allShipments })
+    .filter(([, shipment]) => shipment && isShipmentActive(shipment) && !activeIds.has(shipment.id))
+    .map(([, { id }]) => id);
+
+  for (const id of [...findOutdatedIds(queryClient, manifest.shipments, queryKeys.shipment), ...endedIds]) {
+    if (signal.aborted) return;
+    try {
+      const fetchRecords = async () => [await api.get(`/shipments/${id}`)];
+      await cacheRecords(queryClient, { recordIds: [id], getQueryKey: queryKeys.shipment, fetchRecords });
+    } catch (error) {
+      if (!isAccessError(error)) throw error;
+      queryClient.removeQueries({ queryKey: queryKeys.shipment(id), type: 'inactive' });
+    }
+  }
+}
 
 /** Returns the manifest, `{ units, shipments }`, with `storedUnitCount`: how many of its units fit in storage. */
-export async function downloadOfflineRecords({ api, queryClient, cachePersistence, user }, signal) {
+export async function downloadOfflineRecords(services, signal) {
+  const { api, queryClient, cachePersistence, user } = services;
   const manifest = await api.get('/offline/manifest');
+  if (signal.aborted) return manifest;
 
-  function findOutdatedIds(versions, getQueryKey) {
-    const isOutdated = ({ id, version }) => queryClient.getQueryData(getQueryKey(id))?.version !== version;
-    return versions.filter(isOutdated).map(({ id }) => id);
-  }
-
-  /** A record that was updated after `requestedAt` is newer than this response, and is kept. */
-  function cacheRecord(queryKey, record, requestedAt) {
-    const cachedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-    if (cachedAt < requestedAt || cachedAt > Date.now()) queryClient.setQueryData(queryKey, record);
-  }
-
-  if (!hasPermission(user, 'readAllUnits')) {
-    const assignedIds = new Set(manifest.units.map(({ id }) => id));
-    const isUnassigned = ({ queryKey }) => !assignedIds.has(queryKey[1]);
-    queryClient.removeQueries({ queryKey: queryKeys.allUnits, type: 'inactive', predicate: isUnassigned });
-  }
-
-  const unitIds = findOutdatedIds(manifest.units, queryKeys.unit);
-  while (unitIds.length > 0 && !signal.aborted) {
-    const requestedAt = Date.now();
-    const { items } = await api.get('/offline/units', { unitIds: unitIds.splice(0, MAX_OFFLINE_BATCH_SIZE).join() });
-    for (const unit of items) cacheRecord(queryKeys.unit(unit.id), unit, requestedAt);
-  }
-
-  for (const shipmentId of findOutdatedIds(manifest.shipments, queryKeys.shipment)) {
-    if (signal.aborted) break;
-    const requestedAt = Date.now();
-    cacheRecord(queryKeys.shipment(shipmentId), await api.get(`/shipments/${shipmentId}`), requestedAt);
-  }
+  cachePersistence.setManifest(manifest);
+  if (!hasPermission(user, 'readAllUnits')) removeUnassignedUnits(queryClient, manifest);
+  await downloadUnits(services, manifest, signal);
+  await downloadShipments(services, manifest, signal);
 
   await cachePersistence.flushChanges();
   const storedUnits = manifest.units.filter(({ id }) => cachePersistence.isStored(queryKeys.unit(id)));

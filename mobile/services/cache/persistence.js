@@ -29,6 +29,7 @@ export function createCachePersistence({ storage, queryClient, user }) {
   const changedQueries = new Set();
   let usedBytes = 0;
   let lastWrite = Promise.resolve();
+  let manifest = null;
 
   const getStorageKey = (queryKey) => userPrefix + JSON.stringify(queryKey);
 
@@ -43,9 +44,14 @@ export function createCachePersistence({ storage, queryClient, user }) {
     usedBytes += sizesByKey.get(key);
   }
 
+  /** Gives the records of `newManifest` priority while they are downloaded, before the manifest itself is cached. */
+  function setManifest(newManifest) {
+    manifest = newManifest;
+  }
+
   /** Returns the keys that offline work needs, most important first. */
   function getRequiredKeys() {
-    const { units = [], shipments = [] } = queryClient.getQueryData(queryKeys.offlineManifest) ?? {};
+    const { units = [], shipments = [] } = manifest ?? queryClient.getQueryData(queryKeys.offlineManifest) ?? {};
     return [
       queryKeys.templateItems,
       queryKeys.offlineManifest,
@@ -57,7 +63,7 @@ export function createCachePersistence({ storage, queryClient, user }) {
   /** Untracks keys until the rest fit the budget, and returns them. */
   function evictKeys() {
     if (usedBytes <= budgetBytes) return [];
-    const requiredKeys = new Set(getRequiredKeys());
+    const requiredKeys = new Set(getRequiredKeys().filter((key) => sizesByKey.has(key)));
     const otherKeys = [...sizesByKey.keys()].filter((key) => !requiredKeys.has(key));
 
     const evictedKeys = [];
@@ -134,5 +140,5 @@ export function createCachePersistence({ storage, queryClient, user }) {
   }
 
   const isStored = (queryKey) => sizesByKey.has(getStorageKey(queryKey));
-  return { restoreQueries, startPersisting, flushChanges, deleteCache, isStored };
+  return { restoreQueries, startPersisting, flushChanges, setManifest, deleteCache, isStored };
 }

@@ -10,6 +10,7 @@ export function createRefresher({ queryClient, user }) {
   const backgroundResources = ['currentUser', 'templateItems', 'file'];
   if (hasPermission(user, 'readAllUnits')) backgroundResources.push('offlineManifest');
 
+  const waitingQueries = new Set();
   let changes = [];
   let timer = null;
 
@@ -21,13 +22,31 @@ export function createRefresher({ queryClient, user }) {
     return !change.recordId || change.recordId === recordId || relatedRecords.some(({ id }) => id === change.recordId);
   }
 
+  function createFilters(appliedChanges) {
+    return { type: 'active', predicate: (query) => appliedChanges.some((change) => isAffected(query, change)) };
+  }
+
+  /**
+   * A fetch in progress can predate the change, so another follows it. It is not cancelled: on a connection that is
+   * slower than the stream of events, no fetch would ever complete.
+   */
+  async function refetchWhenIdle(query) {
+    if (waitingQueries.has(query)) return;
+    const filters = { type: 'active', predicate: (otherQuery) => otherQuery === query };
+    if (query.state.fetchStatus === 'fetching') {
+      waitingQueries.add(query);
+      await queryClient.refetchQueries(filters, { cancelRefetch: false });
+      waitingQueries.delete(query);
+    }
+    await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  }
+
   /**
    * Refetches now. A change is `{ recordId?, resources? }`: the unit or shipment that changed, if it is only one, and
    * the background resources that changed.
    */
   function refreshQueries(...appliedChanges) {
-    const predicate = (query) => appliedChanges.some((change) => isAffected(query, change));
-    return queryClient.invalidateQueries({ type: 'active', predicate });
+    return queryClient.invalidateQueries(createFilters(appliedChanges));
   }
 
   function cancelRefresh() {
@@ -39,7 +58,7 @@ export function createRefresher({ queryClient, user }) {
   function scheduleRefresh(change) {
     changes.push(change);
     timer ??= setTimeout(() => {
-      refreshQueries(...changes);
+      queryClient.getQueryCache().findAll(createFilters(changes)).forEach(refetchWhenIdle);
       cancelRefresh();
     }, BATCH_WINDOW_MS);
   }

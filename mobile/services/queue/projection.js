@@ -114,3 +114,21 @@ export function applyPendingActions(record, actions, user) {
     .filter(({ status }) => status !== 'conflict')
     .reduce((result, action) => PROJECTIONS_BY_KIND[action.kind](result, action, user), record);
 }
+
+const lastProjectionsByRecord = new WeakMap();
+
+/**
+ * Like `applyPendingActions`, but applies only the actions that were added since the last call for `record`.
+ * A list row lacks the nested lists that a projection reads; its cached `detail` supplies them.
+ */
+export function projectRecord({ record, detail, actions, user }) {
+  if (actions.length === 0) return record;
+  const last = lastProjectionsByRecord.get(record);
+  const isReusable =
+    last?.user === user && last.detail === detail && last.actions.every((action, index) => action === actions[index]);
+  const result = isReusable
+    ? applyPendingActions(last.result, actions.slice(last.actions.length), user)
+    : applyPendingActions({ ...detail, ...record }, actions, user);
+  lastProjectionsByRecord.set(record, { detail, actions, user, result });
+  return result;
+}

@@ -42,15 +42,20 @@ export function createQueue({ queueStorage, createUuid }) {
   }
 
   /** Resolves with the action once it is stored, and rejects with a StorageError if it is not. */
-  function enqueueAction({ file, ...fields }) {
+  function enqueueAction(fields) {
     const id = createUuid();
     const createdAt = new Date().toISOString();
     return runExclusively(async () => {
       await ensureLoaded();
       const sequence = (getActions().at(-1)?.sequence ?? 0) + 1;
-      const storedFile = file && (await queueStorage.saveFile(id, file));
-      const action = { ...fields, id, sequence, file: storedFile, createdAt, attempts: 0, status: 'pending' };
-      await queueStorage.saveAction(action);
+      const action = await queueStorage.insertAction({
+        ...fields,
+        id,
+        sequence,
+        createdAt,
+        attempts: 0,
+        status: 'pending',
+      });
       store.setState({ actions: [...getActions(), action] });
       return action;
     });

@@ -1,6 +1,7 @@
 // Decides which pending action is sent next, and what a refusal does to it.
+import { getNextStage, SHIPMENT_SOURCE_STAGES } from '@cellhaul/domain';
 
-export const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPTS = 5;
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
 export function getRecordId({ payload }) {
@@ -25,28 +26,43 @@ function isDependentOn(action, earlierAction) {
   return action.payload.defectId === earlierAction.id;
 }
 
-/** Returns the ids of the pending actions that wait, directly or not, for a failed one. */
-export function findBlockedActionIds(actions) {
-  const blockedIds = new Set();
-  const blockersByRecordId = new Map();
-  for (const action of actions) {
-    const blockers = blockersByRecordId.get(getRecordId(action)) ?? [];
-    const isBlocked = action.status === 'pending' && blockers.some((blocker) => isDependentOn(action, blocker));
-    if (isBlocked) blockedIds.add(action.id);
-    if (isBlocked || action.status === 'failed') blockersByRecordId.set(getRecordId(action), [...blockers, action]);
-  }
-  return blockedIds;
+/** Whether `action` brings a unit to a stage that the status of a later checkpoint can move it out of. */
+function isShipmentPrerequisite({ kind, payload }) {
+  return kind === 'advanceUnit' && SHIPMENT_SOURCE_STAGES.includes(getNextStage(payload.fromStage));
 }
 
-/** Returns the oldest sendable action of each record, oldest first. */
-export function findSendableActions(actions) {
-  const blockedIds = findBlockedActionIds(actions);
-  const actionsByRecordId = new Map();
-  for (const action of actions) {
-    const isSendable = action.status === 'pending' && !blockedIds.has(action.id);
-    if (isSendable && !actionsByRecordId.has(getRecordId(action))) actionsByRecordId.set(getRecordId(action), action);
+/**
+ * `actions` are in queue order. `blockedIds` are the ids of the pending actions that wait, directly or not, for a failed
+ * one. `sendableActions` has the next action of each record, oldest first.
+ */
+export function createSchedule(actions) {
+  const blockedIds = new Set();
+  const blockersByRecordId = new Map();
+  const pendingRecordIds = new Set();
+  const sendableActions = [];
+  let hasShipmentPrerequisite = false;
+
+  function appendUnblockedAction(action) {
+    const isWaiting = action.kind === 'addCheckpoint' && hasShipmentPrerequisite;
+    if (!isWaiting && !pendingRecordIds.has(getRecordId(action))) sendableActions.push(action);
+    pendingRecordIds.add(getRecordId(action));
+    hasShipmentPrerequisite ||= isShipmentPrerequisite(action);
   }
-  return [...actionsByRecordId.values()];
+
+  function appendAction(action) {
+    if (action.status === 'conflict') return;
+    const blockers = blockersByRecordId.get(getRecordId(action)) ?? [];
+    if (action.status === 'pending' && !blockers.some((blocker) => isDependentOn(action, blocker))) {
+      appendUnblockedAction(action);
+      return;
+    }
+    if (action.status === 'pending') blockedIds.add(action.id);
+    blockers.push(action);
+    blockersByRecordId.set(getRecordId(action), blockers);
+  }
+
+  actions.forEach(appendAction);
+  return { blockedIds, sendableActions, appendAction };
 }
 
 /** Returns the changes to `action` after the server responded with `apiError`. */

@@ -14,6 +14,11 @@ export function createQueueStorage({ storage, files, userId }) {
     return action;
   }
 
+  /** The queue does not depend on a deletion: a file that remains is deleted by a later load. */
+  function logDeletionFailure(error) {
+    console.warn('Deleting a queued file failed', error);
+  }
+
   /** A file has no action when the app was killed between the two writes of an insert or a delete. */
   async function deleteOrphanedFiles(actions) {
     const usedPaths = new Set(actions.map(({ file }) => file?.path));
@@ -26,8 +31,10 @@ export function createQueueStorage({ storage, files, userId }) {
   async function loadActions() {
     const keys = await storage.getAllKeys();
     const storedEntries = await storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
-    const actions = storedEntries.map(parseAction).sort((first, second) => first.sequence - second.sequence);
-    await deleteOrphanedFiles(actions);
+    // iOS lists a key without a value when the app was killed while removing it.
+    const actions = storedEntries.filter(([, value]) => value !== null).map(parseAction);
+    actions.sort((first, second) => first.sequence - second.sequence);
+    await deleteOrphanedFiles(actions).catch(logDeletionFailure);
     return actions;
   }
 
@@ -35,11 +42,19 @@ export function createQueueStorage({ storage, files, userId }) {
     return storage.setItem(keyPrefix + action.id, JSON.stringify({ formatVersion: QUEUE_FORMAT_VERSION, ...action }));
   }
 
-  /** Copies `file` out of the cache directory, which the system may empty. The returned `path` is relative. */
-  async function saveFile(actionId, { uri, name, mimeType, sizeBytes }) {
-    const path = `${fileDirectory}/${actionId}`;
-    await files.copyToDocuments(uri, path);
-    return { path, name, mimeType, sizeBytes };
+  /** Returns the stored action. Its file is copied out of the cache directory, which the system may empty. */
+  async function insertAction({ file: sourceFile, ...fields }) {
+    const path = `${fileDirectory}/${fields.id}`;
+    const { uri, name, mimeType, sizeBytes } = sourceFile ?? {};
+    const action = { ...fields, file: sourceFile && { path, name, mimeType, sizeBytes } };
+    try {
+      if (sourceFile) await files.copyToDocuments(uri, path);
+      await saveAction(action);
+      return action;
+    } catch (error) {
+      await deleteFile(action);
+      throw error;
+    }
   }
 
   /** Returns the stored `file` with its present URI, or null if it no longer exists. */
@@ -47,10 +62,14 @@ export function createQueueStorage({ storage, files, userId }) {
     return (await files.hasDocument(file.path)) ? { ...file, uri: files.getDocumentUri(file.path) } : null;
   }
 
-  async function deleteAction(action) {
-    await storage.removeItem(keyPrefix + action.id);
-    if (action.file) await files.deleteDocument(action.file.path);
+  async function deleteFile({ file }) {
+    if (file) await files.deleteDocument(file.path).catch(logDeletionFailure);
   }
 
-  return { loadActions, saveAction, saveFile, resolveFile, deleteAction };
+  async function deleteAction(action) {
+    await storage.removeItem(keyPrefix + action.id);
+    await deleteFile(action);
+  }
+
+  return { loadActions, insertAction, saveAction, resolveFile, deleteAction };
 }
