@@ -11,7 +11,14 @@ import { Section } from '../ui/Section.js';
 
 const ACTIVE_ENGINEERS = { role: 'engineer', active: true };
 
-export function EngineerSheet({ selectedId, onSelect, onClose }) {
+/** `getWarning(engineer, currentTime)` is shown for each engineer of `assignedIds`. */
+export function EngineerSheet({
+  selectedId,
+  assignedIds = [selectedId],
+  getWarning = assignmentText.reassignmentWarning,
+  onSelect,
+  onClose,
+}) {
   const currentTime = useCurrentTime();
 
   function renderChoice(engineer) {
@@ -37,12 +44,12 @@ export function EngineerSheet({ selectedId, onSelect, onClose }) {
   }
 
   function renderHeader(engineers) {
-    const currentEngineer = engineers.find(({ id }) => id === selectedId);
+    const assignedEngineers = engineers.filter(({ id }) => assignedIds.includes(id));
     return (
       <>
-        {currentEngineer && (
-          <Notice tone="warning" message={assignmentText.reassignmentWarning(currentEngineer, currentTime)} />
-        )}
+        {assignedEngineers.map((engineer) => (
+          <Notice key={engineer.id} tone="warning" message={getWarning(engineer, currentTime)} />
+        ))}
         <Section>{renderChoice(null)}</Section>
       </>
     );
