@@ -51,3 +51,8 @@ export function findReadinessProblem(unit) {
   if (handover.isOutdated) return 'handoverOutdated';
   return handover.isDraft ? 'handoverDraft' : null;
 }
+
+/** Returns the statement that the client signs. The signing screen and the site package show the same words. */
+export function getAcceptanceStatement(clientOrganisation) {
+  return `${clientOrganisation} accepts the listed units, each as described in its handover.`;
+}

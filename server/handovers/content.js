@@ -48,7 +48,8 @@ function buildPhotoRows(unit, photoUrls) {
 }
 
 function countChecks(rows) {
-  return { completeCount: rows.filter(({ problems }) => problems.length === 0).length, totalCount: rows.length };
+  const completeCount = rows.filter(({ problems }) => problems.length === 0).length;
+  return { completeCount, totalCount: rows.length, hasOpenItems: completeCount < rows.length };
 }
 
 /** Omits the rows of items that are no longer required and were never completed, which must not read as done. */
@@ -80,7 +81,7 @@ function getCheckResult({ entry, problems }) {
 function buildCheck(unit, { item, entry, problems }, index) {
   return {
     number: index + 1,
-    ...pickFields(item, ['text', 'measurement']),
+    text: item.text,
     result: getCheckResult({ entry, problems }),
     problemText: problems.map((problem) => PROBLEM_NAMES[problem]).join(', '),
     ...(entry && pickFields(entry, ['note', 'notApplicableReason', 'byUserName', 'at'])),
@@ -90,20 +91,20 @@ function buildCheck(unit, { item, entry, problems }, index) {
 }
 
 /** A reading with no limits has passed nothing, so it is only "Recorded". */
-function getReadingResult(value, measurement) {
-  if (measurement?.minimum == null && measurement?.maximum == null) return 'Recorded';
+function getReadingResult({ value, measurement }) {
+  if (measurement.minimum == null && measurement.maximum == null) return 'Recorded';
   return isWithinLimits(value, measurement) ? 'Pass' : 'Fail';
 }
 
 function buildMeasurement({ stage, item, note, readings, supersededAt }) {
   return {
     stage,
-    ...pickFields(item, ['text', 'measurement']),
+    text: item.text,
     note,
     supersededAt,
     readings: readings.map((reading, index) => ({
-      ...pickFields(reading, ['value', 'byUserName', 'at']),
-      result: getReadingResult(reading.value, item.measurement),
+      ...pickFields(reading, ['value', 'measurement', 'byUserName', 'at']),
+      result: getReadingResult(reading),
       isRetest: index > 0,
       isSuperseded: supersededAt !== null || index < readings.length - 1,
     })),

@@ -1,5 +1,4 @@
 // Renders a handover's content as one HTML document that refers to no file or URL.
-import { ApiError } from '@cellhaul/domain';
 import QRCode from 'qrcode';
 import { compileView } from './viewEngine.js';
 
@@ -19,9 +18,7 @@ async function readThumbnails({ checks, blockingDefects, punchList }, mediaStore
   const photos = [...checks, ...blockingDefects, ...punchList].flatMap(({ photoRows }) => photoRows.flat());
   const thumbnails = {};
   for (const { thumbnailSha256 } of photos) {
-    const bytes = await mediaStore.readFile(thumbnailSha256).catch((cause) => {
-      throw new ApiError('STORAGE_UNAVAILABLE', { cause });
-    });
+    const bytes = await mediaStore.readFile(thumbnailSha256);
     thumbnails[thumbnailSha256] = bytes.toString('base64');
   }
   return thumbnails;

@@ -1,7 +1,11 @@
-// Routes for handovers.
+// Routes for a unit's handover, and for a site's readiness and handover package.
 import { clientIdSchema, createTextSchema } from '@cellhaul/domain';
 import { z } from 'zod';
+import { createPageSchema, nameSortKeySchema } from '../database/pagination.js';
 import { inspectPdf } from '../files/inspection.js';
+import { sendSitePackage } from '../packages/response.js';
+import { getSitePackage } from '../packages/service.js';
+import { listSiteReadiness } from './readiness.js';
 import { getHandover, storeHandover } from './service.js';
 
 export const handoverRoutes = [
@@ -21,5 +25,21 @@ export const handoverRoutes = [
     inspectFile: inspectPdf,
     status: 201,
     handler: storeHandover,
+  },
+  {
+    method: 'get',
+    path: '/sites/:siteId/readiness',
+    summary: "List a site's units by serial, each ready for acceptance or with the reason that it is not",
+    permission: 'generateHandovers',
+    query: createPageSchema(nameSortKeySchema),
+    handler: listSiteReadiness,
+  },
+  {
+    method: 'get',
+    path: '/sites/:siteId/package',
+    summary: "Download a site's handovers, verified documents, photos and acceptances as one ZIP file",
+    permission: 'generateHandovers',
+    handler: getSitePackage,
+    sendResult: sendSitePackage,
   },
 ];

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { DOCUMENT_TYPE_NAMES, STAGE_NAMES } from '@cellhaul/domain';
 import Handlebars from 'handlebars';
 
+const MAX_EXCERPT_LENGTH = 200;
 const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 const TIME_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' });
 // The default precision would print a failed 0.9999 as its limit of 1.
@@ -20,15 +21,19 @@ const TONES_BY_STATUS = {
   Rejected: 'danger',
 };
 
-function formatQuantity(value, unitSymbol = '') {
-  return `${NUMBER_FORMAT.format(value)} ${unitSymbol}`.trim();
+function formatQuantity(value, unitSymbol) {
+  return `${NUMBER_FORMAT.format(value)} ${unitSymbol}`;
 }
 
-function formatLimits(measurement) {
-  const { minimum, maximum, unitSymbol } = measurement ?? {};
-  if (minimum == null && maximum == null) return 'No limit set';
-  if (maximum == null) return `Min. ${formatQuantity(minimum, unitSymbol)}`;
-  if (minimum == null) return `Max. ${formatQuantity(maximum, unitSymbol)}`;
+function formatExcerpt(text) {
+  const characters = [...text];
+  return characters.length > MAX_EXCERPT_LENGTH ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…` : text;
+}
+
+function formatLimits({ minimum, maximum, unitSymbol }) {
+  if (minimum == null && maximum == null) return 'none set';
+  if (maximum == null) return `min. ${formatQuantity(minimum, unitSymbol)}`;
+  if (minimum == null) return `max. ${formatQuantity(maximum, unitSymbol)}`;
   return `${NUMBER_FORMAT.format(minimum)} to ${formatQuantity(maximum, unitSymbol)}`;
 }
 
@@ -49,6 +54,7 @@ handlebars.registerHelper({
   formatCoordinates,
   formatDate: (date) => DATE_FORMAT.format(new Date(date)),
   formatDocumentType: (type) => DOCUMENT_TYPE_NAMES[type],
+  formatExcerpt,
   formatLimits,
   formatQuantity,
   formatStage: (stage) => STAGE_NAMES[stage],

@@ -1,6 +1,6 @@
 /*
- * The handover's page layout. WebKit repeats nothing on each printed page, splits table rows and ignores break-after.
- * So a row is a block, a heading shares the block of its first row, and the watermark runs down the whole document.
+ * The handover's page layout. WebKit splits table rows, and repeats neither fixed elements nor table headers on each
+ * page. So a row is a block, a heading shares the block of its first row, and the watermark spans the whole document.
  */
 html {
   font-size: 8.75pt;
@@ -120,9 +120,9 @@ main {
   background: var(--surface);
   object-fit: contain;
 }
-/* Taller than the period of the watermark plus its text, so that the last page holds a whole mark. */
+/* Two periods of the watermark, so that the last page holds a whole mark. */
 footer {
-  min-height: 45mm;
+  min-height: 59mm;
 }
 footer > p {
   padding-top: 2mm;
