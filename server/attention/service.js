@@ -1,0 +1,71 @@
+// Counts and lists the work that needs a user's attention, and sets the day limits of the stages.
+import { ApiError, findItemsLeftOpen, getAttentionKinds, MAX_ATTENTION_COUNT } from '@cellhaul/domain';
+import { getChangedValues } from '../audit/changes.js';
+import { insertAuditRecords } from '../audit/queries.js';
+import { createPage } from '../database/pagination.js';
+import {
+  countAttentionRows,
+  deleteOpenChecklists,
+  getStageDayLimits,
+  listAttentionRows,
+  loadOpenChecklistState,
+  lockStageDayLimits,
+  updateStageDayLimits,
+} from './queries.js';
+
+// An audit record needs a record id, and the limits are one record that has none.
+const DAY_LIMITS_RECORD_ID = '00000000-0000-0000-0000-000000000000';
+
+/**
+ * An entry, a photo, a template edit, a revert or archiving can each close a checklist. Rather than each of those
+ * writes, this read applies the completion rule, and deletes the closed candidates so that none is read twice.
+ */
+async function listOpenChecklists(database, { cursor, rowCount }) {
+  const openRows = [];
+  let rows = [];
+  do {
+    const state = await loadOpenChecklistState(database, { cursor: rows.at(-1)?.cursor ?? cursor, rowCount });
+    rows = state.candidates.map(({ checklistState, ...row }) => ({
+      ...row,
+      itemIds: findItemsLeftOpen(checklistState, state.templateItems, row.stage).map(({ id }) => id),
+    }));
+    openRows.push(...rows.filter(({ itemIds }) => itemIds.length > 0));
+
+    const closedRows = rows.filter(({ itemIds }) => itemIds.length === 0);
+    if (closedRows.length > 0) await deleteOpenChecklists(database, closedRows);
+  } while (rows.length === rowCount && openRows.length < rowCount);
+  return openRows.slice(0, rowCount);
+}
+
+async function countItems(database, kind, filters) {
+  if (kind !== 'openChecklists') return countAttentionRows(database, kind, filters);
+  const rows = await listOpenChecklists(database, filters);
+  return rows.length;
+}
+
+export async function listAttentionCounts(database, { user, today }) {
+  const items = [];
+  for (const kind of getAttentionKinds(user)) {
+    items.push({ kind, count: await countItems(database, kind, { user, today, rowCount: MAX_ATTENTION_COUNT }) });
+  }
+  return { items, nextCursor: null };
+}
+
+export async function listAttentionItems(database, { user, kind, today, cursor, limit }) {
+  if (!getAttentionKinds(user).includes(kind)) throw new ApiError('FORBIDDEN');
+
+  const filters = { user, today, cursor, rowCount: limit + 1 };
+  if (kind === 'openChecklists') return createPage(await listOpenChecklists(database, filters), limit);
+  return createPage(await listAttentionRows(database, kind, filters), limit);
+}
+
+export async function setStageDayLimits(transaction, { user, ...changes }) {
+  await lockStageDayLimits(transaction);
+  const oldLimits = await getStageDayLimits(transaction);
+  await updateStageDayLimits(transaction, changes);
+
+  const changedValues = getChangedValues(oldLimits, changes, Object.keys(changes));
+  const auditRecord = { action: 'stageDayLimits.update', recordId: DAY_LIMITS_RECORD_ID, ...changedValues };
+  await insertAuditRecords(transaction, user, [auditRecord]);
+  return { ...oldLimits, ...changes };
+}
