@@ -1,5 +1,7 @@
 // The rules that the app applies offline and the server enforces.
 export * from './advances.js';
+export * from './attention.js';
+export * from './bulkActions.js';
 export * from './checklistEntries.js';
 export * from './checklists.js';
 export * from './defects.js';
@@ -7,9 +9,11 @@ export * from './displayNames.js';
 export * from './documents.js';
 export * from './errors.js';
 export * from './handovers.js';
+export * from './imports.js';
 export * from './labels/index.js';
 export * from './limits.js';
 export * from './permissions.js';
+export * from './schemas/acceptances.js';
 export * from './schemas/accounts.js';
 export * from './schemas/checklists.js';
 export * from './schemas/defects.js';

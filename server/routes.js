@@ -1,11 +1,17 @@
 // Every route of the API.
+import { acceptanceRoutes } from './acceptances/routes.js';
+import { attentionRoutes } from './attention/routes.js';
 import { auditRoutes } from './audit/routes.js';
 import { authRoutes } from './auth/routes.js';
+import { bulkActionRoutes } from './bulkActions/routes.js';
 import { checklistRoutes } from './checklists/routes.js';
 import { dashboardRoutes } from './dashboard/routes.js';
 import { defectRoutes } from './defects/routes.js';
 import { documentRoutes } from './documents/routes.js';
+import { exportRoutes } from './exports/routes.js';
+import { handoverRoutes } from './handovers/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { importRoutes } from './imports/routes.js';
 import { offlineRoutes } from './offline/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { shipmentRoutes } from './shipments/routes.js';
@@ -32,5 +38,11 @@ export const routes = [
   ...userRoutes,
   ...templateRoutes,
   ...offlineRoutes,
+  ...handoverRoutes,
+  ...acceptanceRoutes,
+  ...attentionRoutes,
+  ...bulkActionRoutes,
+  ...importRoutes,
+  ...exportRoutes,
   ...auditRoutes,
 ];
