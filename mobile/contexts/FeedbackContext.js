@@ -1,7 +1,7 @@
 // Provides the toast with its haptic, and the confirmation dialog.
 import { createContext, use, useMemo, useState } from 'react';
 import { ConfirmationDialog } from '../components/feedback/ConfirmationDialog.js';
-import { Toast } from '../components/feedback/Toast.js';
+import { Toast, ToastHost } from '../components/feedback/Toast.js';
 import { PermissionDeniedError } from '../adapters/errors.js';
 import { commonText } from '../locales/common.js';
 import { getErrorMessage, isRetryableError } from '../utils/errorMessages.js';
@@ -55,7 +55,11 @@ export function FeedbackProvider({ children }) {
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {toast && <Toast key={toast.id} message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />}
+      <ToastHost>
+        {toast && (
+          <Toast key={toast.id} message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />
+        )}
+      </ToastHost>
       {confirmation && <ConfirmationDialog {...confirmation.question} onAnswer={handleAnswer} />}
     </FeedbackContext>
   );

@@ -1,16 +1,19 @@
 // Gives Android's back button to an overlay while its screen is focused.
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 export function useBackButton(onPress) {
-  const addListener = useCallback(() => {
-    if (Platform.OS !== 'android') return undefined;
+  const isFocused = useIsFocused();
+  // The latest listener is called first. Subscribing on every render would take the button from a dialog on top.
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [onPress]);
-  useFocusEffect(addListener);
+  }, [isFocused]);
 }

@@ -21,7 +21,7 @@ export function useSubmit(form, onSubmit) {
   function showFailure(error) {
     haptics.signalError();
     const fieldErrors = Object.entries(error.details?.fields ?? {}).filter(([name]) => name in form.getValues());
-    for (const [name, message] of fieldErrors) form.setError(name, { message });
+    for (const [name, message] of fieldErrors) form.setError(name, { message }, { shouldFocus: true });
     if (fieldErrors.length === 0) form.setError('root', { message: getErrorMessage(error) });
   }
 

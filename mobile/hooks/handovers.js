@@ -11,11 +11,11 @@ export function useHandoverGenerator() {
   const { api } = useServices();
   const { printer } = useAdapters();
 
-  return async function generateHandover({ id, serial }) {
+  return async function generateHandover({ id }) {
     const url = `/units/${id}/handover`;
-    const { html, revision, isDraft } = await api.get(url);
+    const { html, revision } = await api.get(url);
     const uri = await printer.renderPdf({ html, ...PAGE_LAYOUT });
-    const name = `Handover ${serial}${isDraft ? ' (draft)' : ''}.pdf`;
-    return api.uploadFile({ url, data: { revision }, file: { uri, name, mimeType: PDF_TYPE } });
+    // The server names the document.
+    return api.uploadFile({ url, data: { revision }, file: { uri, name: 'handover.pdf', mimeType: PDF_TYPE } });
   };
 }

@@ -1,8 +1,10 @@
 // The query and write primitives on which every resource's hooks are built.
-import { MAX_PAGE_SIZE } from '@cellhaul/domain';
+import { createIdSchema, MAX_PAGE_SIZE } from '@cellhaul/domain';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
+import { useAdapters } from '../contexts/AppContext.js';
 import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useServices } from '../contexts/UserContext.js';
 import { queryKeys } from '../services/cache/queryKeys.js';
@@ -10,6 +12,8 @@ import { getPermittedData } from '../services/cache/queryState.js';
 
 const REFETCH_INTERVAL_MS = 30_000;
 const SEARCH_RESULT_LIFETIME_MS = 60_000;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const recordIdSchema = createIdSchema('record').catch(NIL_UUID);
 
 /**
  * What a screen gets from a query hook.
@@ -20,6 +24,11 @@ const SEARCH_RESULT_LIFETIME_MS = 60_000;
  * @property {number} updatedAt 0 until it is loaded.
  * @property {Function} [loadNextPage] Present while a list has more pages.
  */
+
+/** A deep link can make `recordId` any text, such as "../users". Text that is not a UUID gets a 404. */
+export function getRecordUrl(listUrl, recordId) {
+  return `${listUrl}/${recordIdSchema.parse(recordId)}`;
+}
 
 export function useIsOnline() {
   return useStore(useServices().connection.store, ({ isOnline }) => isOnline);
@@ -108,19 +117,39 @@ export function useFileQuery({ key, loadFile }) {
 /** Returns `sendWrite(method, url, data)` for writes that need a connection. It resolves once the screen is current. */
 export function useWrite() {
   const { api, refresher, connection } = useServices();
+  const { crypto } = useAdapters();
+  const unconfirmedWrite = useRef(null);
+
   return async function sendWrite(method, url, data, change = {}) {
-    const result = await api.sendRequest({ method, url, data });
+    // A write that timed out may have been applied, so the user's repetition of it has the same Idempotency-Key.
+    const request = JSON.stringify([method, url, data]);
+    if (unconfirmedWrite.current?.request !== request) unconfirmedWrite.current = { request, key: crypto.createUuid() };
+    const headers = { 'Idempotency-Key': unconfirmedWrite.current.key };
+    const result = await api.sendRequest({ method, url, data, headers });
+    unconfirmedWrite.current = null;
+
     if (connection.isOnline()) await refresher.refreshQueries(change);
     return result;
   };
 }
 
-/** Wraps an async `operation` for a button: `isRunning` while it runs, and an error toast with Retry if it fails. */
+/**
+ * Wraps an async `operation` for a button: `isRunning` while it runs, and an error toast with Retry if it fails.
+ * `run(argument)` is ignored while a run with the same `argument` is in progress, so a double tap has one effect.
+ */
 export function useTask(operation) {
   const { showError } = useFeedback();
+  const runningArguments = useRef(new Set());
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (argument) => operation(argument),
-    onError: (error, argument) => showError(error, () => mutate(argument)),
+    onError: (error, argument) => showError(error, () => runOperation(argument)),
+    onSettled: (_result, _error, argument) => runningArguments.current.delete(argument),
   });
-  return { run: mutate, isRunning: isPending, argument: variables };
+
+  function runOperation(argument) {
+    if (runningArguments.current.has(argument)) return;
+    runningArguments.current.add(argument);
+    mutate(argument);
+  }
+  return { run: runOperation, isRunning: isPending, argument: variables };
 }

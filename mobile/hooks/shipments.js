@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../contexts/UserContext.js';
 import { queryKeys } from '../services/cache/queryKeys.js';
 import { filterShipments, selectNewestCopies } from '../utils/listFilters.js';
-import { useListQuery, useScreenQuery, useWrite } from './queries.js';
+import { getRecordUrl, useListQuery, useScreenQuery, useWrite } from './queries.js';
 import { usePendingActionsApplied, usePendingActionsAppliedToList } from './queue.js';
 
 /** Without a connection, the filters are applied to the shipments on the phone. */
@@ -21,7 +21,7 @@ export function useShipmentList(filters) {
 }
 
 export function useShipment(shipmentId) {
-  const options = { queryKey: queryKeys.shipment(shipmentId), url: `/shipments/${shipmentId}` };
+  const options = { queryKey: queryKeys.shipment(shipmentId), url: getRecordUrl('/shipments', shipmentId) };
   const query = usePendingActionsApplied(useScreenQuery(options));
   const units = usePendingActionsAppliedToList(query.data?.units, queryKeys.unit);
   return { ...query, data: query.data && { ...query.data, units } };

@@ -1,6 +1,6 @@
 // Queries and mutations for sites, and the dashboard that sums them.
 import { filterSites, selectNewestCopies } from '../utils/listFilters.js';
-import { useListQuery, useScreenQuery, useWrite } from './queries.js';
+import { getRecordUrl, useListQuery, useScreenQuery, useWrite } from './queries.js';
 
 export function useSiteList(filters) {
   const filterOffline = (rows) => filterSites(selectNewestCopies(rows), filters);
@@ -8,7 +8,7 @@ export function useSiteList(filters) {
 }
 
 export function useSite(siteId) {
-  return useScreenQuery({ queryKey: ['site', siteId], url: `/sites/${siteId}` });
+  return useScreenQuery({ queryKey: ['site', siteId], url: getRecordUrl('/sites', siteId) });
 }
 
 export function useDashboard() {

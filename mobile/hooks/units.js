@@ -6,7 +6,7 @@ import { getVerificationTime } from '../services/cache/offlineDownload.js';
 import { queryKeys } from '../services/cache/queryKeys.js';
 import { createAdvanceAction } from '../services/queue/actions.js';
 import { filterUnits, selectNewestCopies } from '../utils/listFilters.js';
-import { fetchAllPages, useListQuery, useScreenQuery, useWrite } from './queries.js';
+import { fetchAllPages, getRecordUrl, useListQuery, useScreenQuery, useWrite } from './queries.js';
 import { usePendingActionsApplied, usePendingActionsAppliedToList } from './queue.js';
 import { useTemplateItems } from './templates.js';
 
@@ -36,7 +36,7 @@ export function useAllUnitsFetcher() {
 export function useUnit(unitId) {
   const { queryClient } = useServices();
   const unitQuery = usePendingActionsApplied(
-    useScreenQuery({ queryKey: queryKeys.unit(unitId), url: `/units/${unitId}` }),
+    useScreenQuery({ queryKey: queryKeys.unit(unitId), url: getRecordUrl('/units', unitId) }),
   );
   const { data: templateItems, error: templateError } = useTemplateItems();
   const unit = unitQuery.data;
@@ -49,7 +49,7 @@ export function useUnit(unitId) {
 }
 
 export function useUnitAuditRecords(unitId) {
-  return useListQuery({ url: `/units/${unitId}/audit-records` });
+  return useListQuery({ url: `${getRecordUrl('/units', unitId)}/audit-records` });
 }
 
 export function useUnitMutations() {

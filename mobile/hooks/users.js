@@ -1,12 +1,12 @@
 // Queries and mutations for users.
-import { useListQuery, useScreenQuery, useWrite } from './queries.js';
+import { getRecordUrl, useListQuery, useScreenQuery, useWrite } from './queries.js';
 
 export function useUserList(filters) {
   return useListQuery({ url: '/users', filters });
 }
 
 export function useUser(userId) {
-  return useScreenQuery({ queryKey: ['user', userId], url: `/users/${userId}` });
+  return useScreenQuery({ queryKey: ['user', userId], url: getRecordUrl('/users', userId) });
 }
 
 export function useUserMutations() {

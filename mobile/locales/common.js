@@ -7,6 +7,11 @@ export function formatCount(count, noun, pluralNoun = `${noun}s`) {
   return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
+export function formatShortList(names, maxCount) {
+  const listedNames = names.slice(0, maxCount).join(', ');
+  return names.length > maxCount ? `${listedNames} and ${formatNumber(names.length - maxCount)} more` : listedNames;
+}
+
 export function formatAge(time, currentTime) {
   const minutes = Math.floor((currentTime - Date.parse(time)) / MINUTE_MS);
   if (minutes < 1) return 'just now';
@@ -31,8 +36,10 @@ export const commonText = {
   reason: 'Reason',
   retry: 'Retry',
   save: 'Save',
+  saving: 'Saving…',
   saved: 'Changes saved',
   settings: 'Settings',
+  checkFields: 'Correct the marked fields',
   clearSearch: 'Clear search',
   clearField: (label) => `Clear ${label.toLowerCase()}`,
   optionalLabel: (label) => `${label} (optional)`,

@@ -22,7 +22,6 @@ export const shipmentText = {
   due: (eta) => `Due ${formatCalendarDate(eta)}`,
   overdue: (eta) => `Overdue: due ${formatCalendarDate(eta)}`,
   timeline: 'Timeline',
-  createdEvent: 'Shipment created',
   addUnits: 'Add units',
   addSelectedUnits: (count) => `Add ${formatCount(count, 'unit')}`,
   unitsAdded: (count) => `${formatCount(count, 'unit')} added`,
@@ -38,20 +37,21 @@ export const shipmentText = {
 };
 
 export const statusChangeText = {
-  action: 'Status',
   title: 'Change status',
   confirm: (status) => `Set to ${SHIPMENT_STATUS_NAMES[status]}`,
   changed: (reference, status) => `${reference} is now ${SHIPMENT_STATUS_NAMES[status].toLowerCase()}`,
   finalStatus: "This ends the shipment and frees its units for another one. It can't be undone.",
   movedUnits: (count, stage) => `${formatCount(count, 'unit')} will move to ${STAGE_NAMES[stage]}`,
   unmovedUnits: (count) => `${formatCount(count, 'unit')} will not change stage`,
+  dispatch: (count) => `Advance ${formatCount(count, 'unit')} to ${STAGE_NAMES.Dispatched}`,
+  needsDispatch: (count) =>
+    `Warehouse staff still have to advance ${formatCount(count, 'unit')} to ${STAGE_NAMES.Dispatched}`,
   nowAt: (stageName) => `Now at ${stageName}`,
   openItems: 'Open checklist items, which can be completed later',
 };
 
 export const checkpointText = {
   add: 'Add checkpoint',
-  action: 'Checkpoint',
   save: 'Save checkpoint',
   saved: 'Checkpoint saved',
   location: 'Location',
@@ -61,6 +61,7 @@ export const checkpointText = {
   usePosition: 'Use my position',
   locating: 'Finding your position…',
   status: 'Shipment status',
+  statusIgnored: "The status has changed since this checkpoint's time, so it will stay as it is.",
   keepStatus: (status) => `Stays ${SHIPMENT_STATUS_NAMES[status].toLowerCase()}`,
 };
 
@@ -81,6 +82,11 @@ export const trackingText = {
   createToken: 'Create tracking code',
   replaceToken: 'Replace tracking code',
   revokeToken: 'Revoke tracking code',
+  invalidateQuestion: (confirmLabel) => ({
+    title: 'Stop the current tracking code?',
+    message: 'The carrier sends no more positions until they enter a new code.',
+    confirmLabel,
+  }),
   revoked: 'Tracking code revoked',
   serverUrl: 'Server URL',
   deviceId: 'Device identifier',

@@ -17,6 +17,7 @@ export const siteText = {
   showMap: 'Show map',
   hideMap: 'Hide map',
   noCoordinates: 'None of these sites has coordinates yet',
+  partialMap: (count) => `The map covers the first ${formatCount(count, 'site')}. Search to find the others.`,
   create: 'New site',
   confirmCreate: 'Create site',
   created: 'Site created',

@@ -50,12 +50,16 @@ function PositionField() {
   );
 }
 
-function getStatusOptions(shipment) {
+function StatusField({ shipment }) {
+  const [at, selectedStatus] = useWatch({ name: ['at', 'status'] });
+  const isIgnored = selectedStatus !== KEEP_STATUS && !getCheckpointStatus(shipment, { at, status: selectedStatus });
   const nextStatuses = SHIPMENT_STATUSES.filter((status) => !findStatusChangeRefusal(shipment, status));
-  return [
+  const options = [
     { value: KEEP_STATUS, label: checkpointText.keepStatus(shipment.status) },
     ...nextStatuses.map((status) => ({ value: status, label: SHIPMENT_STATUS_NAMES[status] })),
   ];
+  const hint = isIgnored && checkpointText.statusIgnored;
+  return <PickerField name="status" label={checkpointText.status} hint={hint} options={options} />;
 }
 
 function CheckpointForm({ shipment }) {
@@ -83,11 +87,11 @@ function CheckpointForm({ shipment }) {
       <TextField name="location" label={checkpointText.location} hint={checkpointText.locationHint} />
       <PositionField />
       <DateField name="at" mode="datetime" label={checkpointText.time} isPastOnly />
-      <PickerField name="status" label={checkpointText.status} options={getStatusOptions(shipment)} />
+      <StatusField shipment={shipment} />
       <TextField name="note" label={commonText.note} isOptional multiline />
       {confirmation && (
         <StatusChangeSheet
-          shipment={shipment}
+          shipmentId={shipment.id}
           status={confirmation.newStatus}
           onConfirm={() => confirmation.resolve(true)}
           onClose={() => confirmation.resolve(false)}

@@ -37,7 +37,7 @@ function PhoneSection({ manifest }) {
         title={queueText.title}
         detail={queueText.summary(queueCounts)}
         value={queueCounts.unsentCount}
-        onPress={() => router.push('/queue')}
+        onPress={() => router.navigate('/queue')}
       />
       <Row
         icon="download"
@@ -94,7 +94,7 @@ export function ProfileScreen() {
         <PhoneSection manifest={manifestQuery.data} />
         <Section title={profileText.management}>
           {MANAGEMENT_LINKS.filter(({ permission }) => hasPermission(user, permission)).map(({ title, icon, path }) => (
-            <Row key={path} icon={icon} title={title} onPress={() => router.push(path)} />
+            <Row key={path} icon={icon} title={title} onPress={() => router.navigate(path)} />
           ))}
         </Section>
         <AppearanceSection />

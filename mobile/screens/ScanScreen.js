@@ -1,5 +1,6 @@
 // The Scan tab: a known code opens its unit, and an unknown one offers registration.
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import { Sheet } from '../components/feedback/Sheet.js';
 import { CodeScanner } from '../components/scanner/CodeScanner.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
@@ -14,7 +15,6 @@ import { scanSessionText } from '../locales/bulkActions.js';
 import { scannerText } from '../locales/scanner.js';
 import { lookUpUnit } from '../services/unitLookup.js';
 import { formatCode } from '../utils/formatting.js';
-import { encodeRouteText } from '../utils/navigation.js';
 
 function LookupFailureSheet({ code, failure, onClose }) {
   const canRegister = usePermission('registerUnits') && failure === 'unregistered';
@@ -22,7 +22,7 @@ function LookupFailureSheet({ code, failure, onClose }) {
 
   function openRegistration() {
     onClose();
-    router.push({ pathname: '/units/new', params: { code: encodeRouteText(code) } });
+    router.navigate({ pathname: '/units/new', params: { code } });
   }
 
   const buttons = [
@@ -46,12 +46,17 @@ export function ScanScreen() {
   const { haptics } = useAdapters();
   const { sheet, openSheet } = useSheet();
   const canRegister = usePermission('registerUnits');
+  const navigation = useNavigation();
+  const latestCode = useRef(null);
 
   const lookup = useTask(async (code) => {
+    latestCode.current = code;
     const { unit, failure } = await lookUpUnit(services, code);
+    // One frame can hold two labels, and the user can enter another code or leave during a slow lookup.
+    if (code !== latestCode.current || !navigation.isFocused()) return;
     if (unit) {
       haptics.signalSuccess();
-      return router.push(`/units/${unit.id}`);
+      return router.navigate(`/units/${unit.id}`);
     }
     haptics.signalWarning();
     openSheet(LookupFailureSheet, { code, failure });
@@ -67,9 +72,9 @@ export function ScanScreen() {
         onCode={lookup.run}
       >
         <ChipRow>
-          <Chip label={scanSessionText.modes.select} onPress={() => router.push('/units/scan-selection')} />
+          <Chip label={scanSessionText.modes.select} onPress={() => router.navigate('/units/scan-selection')} />
           {canRegister && (
-            <Chip label={scanSessionText.modes.register} onPress={() => router.push('/units/scan-registration')} />
+            <Chip label={scanSessionText.modes.register} onPress={() => router.navigate('/units/scan-registration')} />
           )}
         </ChipRow>
       </CodeScanner>

@@ -3,6 +3,7 @@ import { isShipmentActive } from '@cellhaul/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { GroupedList } from '../components/layout/GroupedList.js';
 import { Screen } from '../components/layout/Screen.js';
+import { DispatchNotice } from '../components/shipments/DispatchNotice.js';
 import { ReceiptSection } from '../components/shipments/ReceiptSection.js';
 import { ShipmentHeaderCard } from '../components/shipments/ShipmentHeaderCard.js';
 import { ShipmentMap } from '../components/shipments/ShipmentMap.js';
@@ -45,13 +46,14 @@ export function ShipmentDetailScreen() {
   const editAction = {
     label: shipmentText.edit,
     icon: 'create-outline',
-    onPress: () => router.push(`/shipments/${shipmentId}/edit`),
+    onPress: () => router.navigate(`/shipments/${shipmentId}/edit`),
   };
 
   const header = shipment && (
     <>
       <ShipmentHeaderCard shipment={shipment} openSheet={openSheet} />
       <ShipmentWarnings shipment={shipment} />
+      {shipment.status === 'InTransit' && <DispatchNotice units={shipment.units} />}
       <ShipmentMap shipment={shipment} />
       <ReceiptSection shipment={shipment} openSheet={openSheet} />
       <ShipmentTimeline shipment={shipment} />
@@ -64,7 +66,7 @@ export function ShipmentDetailScreen() {
       <RemoveUnitButton key={unit.id} shipment={shipment} unit={unit} />
     );
     return (
-      <UnitRow unit={unit} control={control} onPress={() => router.push(`/units/${unit.id}`)}>
+      <UnitRow unit={unit} control={control} onPress={() => router.navigate(`/units/${unit.id}`)}>
         <UnitWarningBadges unit={unit} shipment={shipment} />
       </UnitRow>
     );

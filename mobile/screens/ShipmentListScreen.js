@@ -21,7 +21,7 @@ export function ShipmentListScreen() {
   const createAction = usePermission('manageShipments') && {
     label: shipmentText.create,
     icon: 'add',
-    onPress: () => router.push('/shipments/new'),
+    onPress: () => router.navigate('/shipments/new'),
   };
 
   return (
@@ -45,7 +45,7 @@ export function ShipmentListScreen() {
         isFiltered={Boolean(search || selectedStatus)}
         emptyState={{ icon: 'boat', title: shipmentText.empty, message: shipmentText.emptyHint, action: createAction }}
         renderItem={(shipment) => (
-          <ShipmentRow shipment={shipment} onPress={() => router.push(`/shipments/${shipment.id}`)} />
+          <ShipmentRow shipment={shipment} onPress={() => router.navigate(`/shipments/${shipment.id}`)} />
         )}
       />
     </Screen>

@@ -48,7 +48,7 @@ function SiteDetail({ site }) {
             tone="accent"
             title={siteHandoverText.title}
             detail={siteHandoverText.hint}
-            onPress={() => router.push(`/sites/${siteId}/handover`)}
+            onPress={() => router.navigate(`/sites/${siteId}/handover`)}
           />
         </Section>
       )}
@@ -77,7 +77,7 @@ export function SiteDetailScreen() {
   const editAction = {
     label: siteText.edit,
     icon: 'create-outline',
-    onPress: () => router.push(`/sites/${siteId}/edit`),
+    onPress: () => router.navigate(`/sites/${siteId}/edit`),
   };
 
   return (

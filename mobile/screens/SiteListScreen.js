@@ -15,7 +15,7 @@ import { useSearchText } from '../hooks/timers.js';
 import { siteText } from '../locales/sites.js';
 import { importText } from '../locales/spreadsheets.js';
 
-function SiteMap({ sites }) {
+function SiteMap({ sites, hasMoreSites }) {
   const { colors } = useTheme();
   const markers = sites
     .filter(({ latitude }) => latitude !== null)
@@ -23,12 +23,14 @@ function SiteMap({ sites }) {
       ...site,
       title: site.name,
       color: colors.accent,
-      onPress: () => router.push(`/sites/${site.id}`),
+      onPress: () => router.navigate(`/sites/${site.id}`),
     }));
-  return markers.length > 0 ? (
-    <MapCard markers={markers} height={300} />
-  ) : (
-    <Notice icon="map" message={siteText.noCoordinates} />
+  if (markers.length === 0) return <Notice icon="map" message={siteText.noCoordinates} />;
+  return (
+    <>
+      <MapCard markers={markers} height={300} />
+      {hasMoreSites && <Notice icon="map" message={siteText.partialMap(sites.length)} />}
+    </>
   );
 }
 
@@ -42,12 +44,12 @@ export function SiteListScreen() {
   const createAction = canManage && {
     label: siteText.create,
     icon: 'add',
-    onPress: () => router.push('/sites/new'),
+    onPress: () => router.navigate('/sites/new'),
   };
   const importAction = {
     label: importText.title('sites'),
     icon: 'cloud-upload-outline',
-    onPress: () => router.push('/sites/import'),
+    onPress: () => router.navigate('/sites/import'),
   };
   const mapAction = {
     label: isMapShown ? siteText.hideMap : siteText.showMap,
@@ -67,7 +69,7 @@ export function SiteListScreen() {
       </Toolbar>
       <GroupedList
         query={query}
-        header={isMapShown && hasSites && <SiteMap sites={query.data} />}
+        header={isMapShown && hasSites && <SiteMap sites={query.data} hasMoreSites={Boolean(query.loadNextPage)} />}
         isFiltered={search !== ''}
         emptyState={{ icon: 'location', ...siteText.empty, action: createAction }}
         renderItem={(site) => <SiteRow site={site} hasBreakdown />}

@@ -20,13 +20,14 @@ import { commonText } from '../locales/common.js';
 import { unitText } from '../locales/units.js';
 
 function UnitDetail({ unit, templateItems }) {
-  const { sheet, editSite, editEngineer } = useDeploymentEditor(unit);
+  const { sheet, isSaving, editSite, editEngineer } = useDeploymentEditor(unit);
   const needsDeployment = !unit.archivedAt && hasReachedStage(unit, 'Dispatched') && unit.stage !== FINAL_STAGE;
 
   return (
     <>
       {unit.archivedAt && <Notice icon="archive" message={unitText.archivedNotice(unit.archiveReason)} />}
       <UnitHeaderCard unit={unit} templateItems={templateItems} onAssign={editEngineer} />
+      {isSaving && <Notice tone="accent" icon="cloud-upload" message={commonText.saving} />}
       {needsDeployment && !unit.siteId && <Notice tone="warning" message={unitText.sitePrompt} onPress={editSite} />}
       {needsDeployment && !unit.assignedEngineerId && (
         <Notice tone="warning" message={unitText.engineerPrompt} onPress={editEngineer} />

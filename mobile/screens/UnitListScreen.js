@@ -16,7 +16,7 @@ import { useUnitList } from '../hooks/units.js';
 import { selectionText } from '../locales/bulkActions.js';
 import { unitListText, unitText } from '../locales/units.js';
 
-const REGISTER_ACTION = { label: unitText.register, icon: 'add', onPress: () => router.push('/units/new') };
+const REGISTER_ACTION = { label: unitText.register, icon: 'add', onPress: () => router.navigate('/units/new') };
 
 function getEmptyState(user) {
   const emptyState = { icon: 'battery-half', title: unitListText.empty };
@@ -45,7 +45,7 @@ function UnitList({ isTab, initialSelection = {} }) {
 
   function renderUnit(unit) {
     if (selection.isSelecting) return <UnitRow unit={unit} {...selection.getRowProps(unit)} />;
-    return <UnitRow unit={unit} onPress={() => router.push(`/units/${unit.id}`)} />;
+    return <UnitRow unit={unit} onPress={() => router.navigate(`/units/${unit.id}`)} />;
   }
 
   return (

@@ -56,7 +56,7 @@ export function UserDetailScreen() {
   const editAction = {
     label: userText.edit,
     icon: 'create-outline',
-    onPress: () => router.push(`/users/${userId}/edit`),
+    onPress: () => router.navigate(`/users/${userId}/edit`),
   };
 
   return (

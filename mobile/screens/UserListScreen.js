@@ -18,7 +18,7 @@ function UserRow({ user, currentTime }) {
     userText.lastSynced(user.lastActiveAt, currentTime),
   );
   return (
-    <Row icon="person" title={user.name} detail={detail} onPress={() => router.push(`/users/${user.id}`)}>
+    <Row icon="person" title={user.name} detail={detail} onPress={() => router.navigate(`/users/${user.id}`)}>
       <UserBadges user={user} />
     </Row>
   );
@@ -31,7 +31,7 @@ export function UserListScreen() {
   const inviteAction = usePermission('inviteUsers') && {
     label: userText.invite,
     icon: 'person-add-outline',
-    onPress: () => router.push('/users/new'),
+    onPress: () => router.navigate('/users/new'),
   };
 
   return (

@@ -25,7 +25,7 @@ export function ChecklistProgressRow({ stage, rows, ...rowProps }) {
 }
 
 export function ChecklistSummary({ unit, templateItems }) {
-  const openChecklist = (stage) => router.push(`/units/${unit.id}/checklist?stage=${stage}`);
+  const openChecklist = (stage) => router.navigate(`/units/${unit.id}/checklist?stage=${stage}`);
   const unfinishedStages = STAGES.filter((stage) => hasLeftStage(unit, stage))
     .map((stage) => ({ stage, openCount: findIncompleteItems(unit, templateItems, stage).length }))
     .filter(({ openCount }) => openCount > 0);

@@ -36,7 +36,7 @@ export function useItemActions({ unitId, row: { item, entry, problems }, mutatio
     title: defectText.report,
     icon: 'warning',
     tone: 'danger',
-    onPress: () => router.push(`/units/${unitId}/defects/new?itemId=${item.id}`),
+    onPress: () => router.navigate(`/units/${unitId}/defects/new?itemId=${item.id}`),
   };
 
   const choices = [

@@ -56,7 +56,7 @@ export function DocumentSection({ unit }) {
           key={document.id}
           unit={unit}
           document={document}
-          onPress={() => router.push(`/units/${unit.id}/documents/${document.id}`)}
+          onPress={() => router.navigate(`/units/${unit.id}/documents/${document.id}`)}
         />
       ))}
     </Section>

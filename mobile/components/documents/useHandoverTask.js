@@ -1,6 +1,6 @@
 // Generates a unit's handover and opens it, or explains what is missing and leads to the fix.
 import { findHandoverRefusal, findLatestHandover, findReadinessProblem } from '@cellhaul/domain';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useServices } from '../../contexts/UserContext.js';
 import { useHandoverGenerator } from '../../hooks/handovers.js';
@@ -12,6 +12,7 @@ import { UploadSheet } from './UploadSheet.js';
 /** `navigate(path)` opens the document screen. */
 export function useHandoverTask({ unit, openSheet, navigate }) {
   const generateHandover = useHandoverGenerator();
+  const navigation = useNavigation();
   const { refresher } = useServices();
   const { showSuccess } = useFeedback();
   const getDocumentPath = ({ id }) => `/units/${unit.id}/documents/${id}`;
@@ -22,7 +23,7 @@ export function useHandoverTask({ unit, openSheet, navigate }) {
       return {
         title: handoverText.reviewCertificate,
         icon: 'shield-checkmark',
-        onPress: () => router.push(getDocumentPath(certificate)),
+        onPress: () => router.navigate(getDocumentPath(certificate)),
       };
     }
     return {
@@ -44,6 +45,6 @@ export function useHandoverTask({ unit, openSheet, navigate }) {
     const document = await generateHandover(unit);
     await refresher.refreshQueries({ recordId: unit.id });
     showSuccess(handoverText.generated(document));
-    navigate(getDocumentPath(document));
+    if (navigation.isFocused()) navigate(getDocumentPath(document));
   });
 }

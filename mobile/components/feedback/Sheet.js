@@ -13,6 +13,7 @@ import { Text } from '../ui/Text.js';
 
 const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 160;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 function useSlideOffset() {
   const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
@@ -29,15 +30,19 @@ export function Sheet({ title, footer, isFullHeight, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const translateY = useSlideOffset();
+  const [openingTime] = useState(Date.now);
   useBackButton(onClose);
   if (!useIsFocused()) return null;
 
+  // The second half of a double tap lands on the new sheet, where it would close it or confirm it unread.
+  const isDoubleTap = () => Date.now() - openingTime < DOUBLE_TAP_INTERVAL_MS;
   const sheetStyle = { backgroundColor: colors.background, borderColor: colors.border, paddingBottom: insets.bottom };
   return (
     <Portal>
       <KeyboardAvoidingView
         aria-modal
         behavior="padding"
+        onStartShouldSetResponderCapture={isDoubleTap}
         style={[styles.overlay, { backgroundColor: colors.backdrop }]}
       >
         <Pressable

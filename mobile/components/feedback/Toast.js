@@ -1,11 +1,20 @@
-// A brief message above the tab bar, with an optional action.
-import { StyleSheet } from 'react-native';
+// A brief message above the tab bar and the keyboard, with an optional action.
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { RADII, SPACING } from '../../constants/design.js';
 
 const MINIMUM_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 70;
 const DURATION_WITH_ACTION_MS = 7000;
+
+/** It stays mounted, because KeyboardAvoidingView does not detect a keyboard that is already open. */
+export function ToastHost({ children }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
+      <View style={styles.host}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
 
 export function Toast({ message, action, onDismiss }) {
   const readingTimeMs = Math.max(MINIMUM_DURATION_MS, message.length * DURATION_PER_CHARACTER_MS);
@@ -25,6 +34,7 @@ export function Toast({ message, action, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
+  host: { flex: 1, pointerEvents: 'box-none' },
   wrapper: { bottom: 76, alignItems: 'center' },
   toast: { maxWidth: 520, marginHorizontal: SPACING.gutter, borderRadius: RADII.button },
 });

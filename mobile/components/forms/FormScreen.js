@@ -9,6 +9,7 @@ import { commonText } from '../../locales/common.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { Screen } from '../layout/Screen.js';
 import { ScrollContent } from '../layout/ScrollContent.js';
+import { Notice } from '../ui/Notice.js';
 import { SubmitButton } from './SubmitButton.js';
 
 /**
@@ -28,7 +29,7 @@ export function FormScreen({
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const confirmDiscard = useDiscardConfirmation();
-  const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, dirtyFields, errors } = useFormState({ control: form.control });
   const isSaved = useRef(false);
 
   async function saveValues(values) {
@@ -44,11 +45,21 @@ export function FormScreen({
   const submitForm = useSubmit(form, saveValues);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    // A save in progress cannot be discarded, and its failure needs the form.
+    if (isSaved.current || (!isSubmitting && (await confirmDiscard()))) navigation.dispatch(data.action);
   });
 
+  // The invalid field can be scrolled out of view.
+  const hasFieldError = Object.keys(errors).some((name) => name !== 'root');
+  const footer = (
+    <>
+      {hasFieldError && <Notice tone="danger" message={commonText.checkFields} />}
+      <SubmitButton form={form} label={submitLabel} onPress={submitForm} />
+    </>
+  );
+
   return (
-    <Screen title={title} footer={<SubmitButton form={form} label={submitLabel} onPress={submitForm} />}>
+    <Screen title={title} footer={footer}>
       <ScrollContent>
         <FormProvider {...form}>{children}</FormProvider>
       </ScrollContent>

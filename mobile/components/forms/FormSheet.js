@@ -7,13 +7,15 @@ import { SubmitButton } from './SubmitButton.js';
 
 export function FormSheet({ title, message, form, submitLabel, submitTone, onSubmit, onClose, children }) {
   const confirmDiscard = useDiscardConfirmation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const submitForm = useSubmit(form, async (values) => {
     await onSubmit(values);
     onClose();
   });
 
   async function handleClose() {
+    // A save in progress cannot be discarded, and its failure needs the form.
+    if (isSubmitting) return;
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 

@@ -41,7 +41,7 @@ function AssignmentRow({ unit, templateItems }) {
     <UnitRow
       unit={unit}
       detail={getNextStep({ user, unit, openItems })}
-      onPress={() => router.push(`/units/${unit.id}`)}
+      onPress={() => router.navigate(`/units/${unit.id}`)}
     >
       <BadgeRow>
         {unit.sitePosition && <Badge icon="location" label={unit.sitePosition} />}

@@ -21,7 +21,13 @@ export function SetupSteps() {
     <>
       <Section title={homeText.setupTitle}>
         {STEPS.filter(({ permission }) => hasPermission(user, permission)).map(({ name, icon, path }) => (
-          <Row key={name} {...homeText.setupSteps[name]} icon={icon} tone="accent" onPress={() => router.push(path)} />
+          <Row
+            key={name}
+            {...homeText.setupSteps[name]}
+            icon={icon}
+            tone="accent"
+            onPress={() => router.navigate(path)}
+          />
         ))}
       </Section>
       <EmptyState icon="stats-chart" title={unitListText.empty} message={homeText.emptyHint} />

@@ -38,7 +38,7 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
       await changeStatus(shipment, status);
       showSuccess(statusChangeText.changed(shipment.reference, status));
     }
-    openSheet(StatusChangeSheet, { shipment, status, onConfirm: confirmChange });
+    openSheet(StatusChangeSheet, { shipmentId: shipment.id, status, onConfirm: confirmChange });
   }
 
   function chooseStatus() {
@@ -50,7 +50,7 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
     openSheet(MenuSheet, { title: statusChangeText.title, choices });
   }
 
-  const openScreen = (path) => () => router.push(`/shipments/${shipment.id}/${path}`);
+  const openScreen = (path) => () => router.navigate(`/shipments/${shipment.id}/${path}`);
   const loadingActions = [
     { label: shipmentText.addUnits, icon: 'add-circle-outline', onPress: () => openSheet(AddUnitsSheet, { shipment }) },
     { label: scanSessionText.load, icon: 'scan-outline', onPress: openScreen('load') },

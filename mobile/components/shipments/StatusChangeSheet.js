@@ -1,6 +1,7 @@
 // Confirms a status change: which units will move, which will not, and what is open on their checklists.
 import { getStatusChangeEffect, isShipmentActive, STAGE_NAMES } from '@cellhaul/domain';
 import { useTask } from '../../hooks/queries.js';
+import { useShipment } from '../../hooks/shipments.js';
 import { useTemplateItems } from '../../hooks/templates.js';
 import { formatCount } from '../../locales/common.js';
 import { statusChangeText } from '../../locales/shipments.js';
@@ -11,6 +12,7 @@ import { Notice } from '../ui/Notice.js';
 import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
 import { getStageStyle } from '../units/StageBadge.js';
+import { DispatchNotice } from './DispatchNotice.js';
 import { ShipmentWarnings } from './ShipmentWarnings.js';
 
 function UnitsByStage({ title, units }) {
@@ -49,8 +51,22 @@ function OpenItems({ units }) {
   );
 }
 
-export function StatusChangeSheet({ shipment, status, onConfirm, onClose }) {
+function StatusChangeEffect({ shipment, status }) {
   const { toStage, movedUnits, unmovedUnits } = getStatusChangeEffect(shipment.units, status);
+  return (
+    <>
+      <ShipmentWarnings shipment={shipment} />
+      <UnitsByStage title={statusChangeText.movedUnits(movedUnits.length, toStage)} units={movedUnits} />
+      <UnitsByStage title={statusChangeText.unmovedUnits(unmovedUnits.length)} units={unmovedUnits} />
+      {status === 'InTransit' && <DispatchNotice units={unmovedUnits} />}
+      <OpenItems units={movedUnits} />
+    </>
+  );
+}
+
+export function StatusChangeSheet({ shipmentId, status, onConfirm, onClose }) {
+  // The units can change while the sheet is open, for example when DispatchNotice is followed.
+  const { data: shipment } = useShipment(shipmentId);
   const confirmation = useTask(async () => {
     await onConfirm();
     onClose();
@@ -67,10 +83,7 @@ export function StatusChangeSheet({ shipment, status, onConfirm, onClose }) {
   return (
     <Sheet title={statusChangeText.title} footer={footer} onClose={onClose}>
       {!isShipmentActive({ status }) && <Notice tone="warning" message={statusChangeText.finalStatus} />}
-      <ShipmentWarnings shipment={shipment} />
-      <UnitsByStage title={statusChangeText.movedUnits(movedUnits.length, toStage)} units={movedUnits} />
-      <UnitsByStage title={statusChangeText.unmovedUnits(unmovedUnits.length)} units={unmovedUnits} />
-      <OpenItems units={movedUnits} />
+      {shipment && <StatusChangeEffect shipment={shipment} status={status} />}
     </Sheet>
   );
 }

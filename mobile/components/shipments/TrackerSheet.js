@@ -31,10 +31,15 @@ function TrackerSettings({ reference, token }) {
 export function TrackerSheet({ shipment, onClose }) {
   const [token, setToken] = useState(null);
   const { createTrackingToken, revokeTrackingToken } = useShipmentMutations();
-  const { showSuccess } = useFeedback();
+  const { askConfirmation, showSuccess } = useFeedback();
+  const confirmInvalidation = (label) => askConfirmation(trackingText.invalidateQuestion(label));
 
-  const creation = useTask(async () => setToken((await createTrackingToken(shipment)).token));
+  const creation = useTask(async () => {
+    if (shipment.hasTrackingToken && !(await confirmInvalidation(trackingText.replaceToken))) return;
+    setToken((await createTrackingToken(shipment)).token);
+  });
   const revocation = useTask(async () => {
+    if (!(await confirmInvalidation(trackingText.revokeToken))) return;
     await revokeTrackingToken(shipment);
     showSuccess(trackingText.revoked);
     onClose();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useSheet } from '../../hooks/sheets.js';
 import { unitText } from '../../locales/units.js';
+import { joinDetails } from '../../utils/formatting.js';
 import { ChoiceField } from '../forms/Field.js';
 import { SiteSheet } from './SiteSheet.js';
 
@@ -13,7 +14,7 @@ export function SiteField({ name, label, initialSiteName, onSelect }) {
 
   function selectSite(site) {
     field.onChange(site?.id ?? null);
-    setSiteName(site?.name);
+    setSiteName(joinDetails(site?.name, site?.region));
     onSelect?.(site);
   }
 

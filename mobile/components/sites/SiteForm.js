@@ -10,6 +10,8 @@ import { FormScreen } from '../forms/FormScreen.js';
 import { NumberField, TextField } from '../forms/TextField.js';
 import { Button } from '../ui/Button.js';
 
+const COORDINATE_NAMES = ['latitude', 'longitude'];
+
 const formSchema = requireCoordinatePair(
   siteFieldsSchema.extend({
     latitude: createTypedNumberSchema(siteFieldsSchema.shape.latitude),
@@ -28,9 +30,10 @@ export function SiteForm({ site, ...screenProps }) {
 
   const locating = useTask(async () => {
     const position = await location.getPosition();
-    for (const name of ['latitude', 'longitude']) {
+    for (const name of COORDINATE_NAMES) {
       form.setValue(name, position[name].toFixed(COORDINATE_DECIMALS), { shouldDirty: true });
     }
+    form.clearErrors(COORDINATE_NAMES);
   });
 
   return (

@@ -33,7 +33,7 @@ export function SiteRow({ site, hasBreakdown }) {
       detail={detail}
       icon={hasBreakdown && 'location'}
       tone="accent"
-      onPress={() => router.push(`/sites/${site.id}`)}
+      onPress={() => router.navigate(`/sites/${site.id}`)}
     >
       {hasUnits && <ProgressBar fraction={progress} label={siteText.progressLabel(site.name)} />}
       {hasUnits && hasBreakdown && <PhaseBadges stageCounts={site.stageCounts} />}

@@ -8,7 +8,7 @@ import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
 
 export function DeploymentSection({ unit, onEditSite, onEditEngineer }) {
-  const openSite = () => router.push(`/sites/${unit.siteId}`);
+  const openSite = () => router.navigate(`/sites/${unit.siteId}`);
   const editButton = unit.siteId && onEditSite && (
     <IconButton label={unitText.setSite} icon="create-outline" onPress={onEditSite} />
   );
@@ -28,7 +28,11 @@ export function DeploymentSection({ unit, onEditSite, onEditEngineer }) {
         onPress={onEditEngineer}
       />
       {unit.shipments.map((shipment) => (
-        <ShipmentRow key={shipment.id} shipment={shipment} onPress={() => router.push(`/shipments/${shipment.id}`)} />
+        <ShipmentRow
+          key={shipment.id}
+          shipment={shipment}
+          onPress={() => router.navigate(`/shipments/${shipment.id}`)}
+        />
       ))}
     </Section>
   );

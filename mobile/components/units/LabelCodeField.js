@@ -1,27 +1,38 @@
 // Shows the code that the unit form will store, and replaces it with a scanned label.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useBackButton } from '../../hooks/backButton.js';
 import { unitText } from '../../locales/units.js';
 import { formatCode } from '../../utils/formatting.js';
-import { getDistinctLabelCode, getLabelFields } from '../../utils/labelFields.js';
+import { getLabelFields } from '../../utils/labelFields.js';
 import { ChoiceField } from '../forms/Field.js';
 import { CodeScanner } from '../scanner/CodeScanner.js';
 
 function LabelScanner({ onCode, onClose }) {
+  const hasScanned = useRef(false);
   useBackButton(onClose);
+
+  /** One frame can hold two labels, whose fields must not be mixed. */
+  function handleCode(code) {
+    if (!hasScanned.current) onCode(code);
+    hasScanned.current = true;
+  }
+
   return (
     <Portal>
-      <CodeScanner title={unitText.scanLabel} onCode={onCode} onBack={onClose} />
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        <CodeScanner title={unitText.scanLabel} onCode={handleCode} onBack={onClose} />
+      </View>
     </Portal>
   );
 }
 
-export function LabelCodeField() {
-  const { getValues, setValue } = useFormContext();
+/** `unit` holds the form's initial values, without the defaults. */
+export function LabelCodeField({ unit }) {
+  const { getFieldState, getValues, setValue } = useFormContext();
   const { field, fieldState } = useController({ name: 'qrCode' });
   const serial = useWatch({ name: 'serial' });
   const { showSuccess, showWarning } = useFeedback();
@@ -32,17 +43,18 @@ export function LabelCodeField() {
     setIsScanning(true);
   }
 
-  /** The label fills only the fields that are still empty. */
+  /** The label fills only the fields that are still empty or at their default. */
   function applyLabel(payload) {
     const { qrCode, ...labelFields } = getLabelFields(payload);
     for (const [name, value] of Object.entries(labelFields)) {
-      if (!getValues(name)) setValue(name, String(value), { shouldDirty: true });
+      const hasValue = getValues(name) && (unit[name] || getFieldState(name).isDirty);
+      if (!hasValue) setValue(name, String(value), { shouldDirty: true, shouldValidate: true });
     }
     setIsScanning(false);
 
     const code = qrCode ?? labelFields.serial;
     if (!code) return showWarning(unitText.notUnitLabel);
-    field.onChange(getDistinctLabelCode({ qrCode: code, serial: getValues('serial') }));
+    field.onChange(code);
     showSuccess(unitText.labelScanned);
   }
 

@@ -3,6 +3,7 @@ import { CHEMISTRIES, createTypedNumberSchema, unitSchema } from '@cellhaul/doma
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/forms.js';
 import { unitText } from '../../locales/units.js';
+import { joinDetails } from '../../utils/formatting.js';
 import { DateField } from '../forms/DateField.js';
 import { FormScreen } from '../forms/FormScreen.js';
 import { PickerField } from '../forms/PickerField.js';
@@ -33,20 +34,23 @@ export function getUnitFormValues(unit) {
 }
 
 /** The fields that units of one delivery share. */
-export function SharedUnitFields({ initialSiteName }) {
+export function SharedUnitFields({ initialSiteName, omittedNames = [] }) {
   // An imported or scanned chemistry can be any text.
   const chemistries = [...new Set([...CHEMISTRIES, useWatch({ name: 'chemistry' })])];
+  const isShown = (name) => !omittedNames.includes(name);
   return (
     <>
-      <TextField name="model" label={labels.model} autoCorrect={false} />
-      <NumberField name="capacityKwh" label={labels.capacityKwh} suffix="kWh" />
-      <NumberField name="powerKw" label={labels.powerKw} suffix="kW" />
-      <PickerField
-        name="chemistry"
-        label={labels.chemistry}
-        options={chemistries.map((value) => ({ value, label: value }))}
-      />
-      <DateField name="manufactureDate" label={labels.manufactureDate} isPastOnly />
+      {isShown('model') && <TextField name="model" label={labels.model} autoCorrect={false} />}
+      {isShown('capacityKwh') && <NumberField name="capacityKwh" label={labels.capacityKwh} suffix="kWh" />}
+      {isShown('powerKw') && <NumberField name="powerKw" label={labels.powerKw} suffix="kW" />}
+      {isShown('chemistry') && (
+        <PickerField
+          name="chemistry"
+          label={labels.chemistry}
+          options={chemistries.map((value) => ({ value, label: value }))}
+        />
+      )}
+      {isShown('manufactureDate') && <DateField name="manufactureDate" label={labels.manufactureDate} isPastOnly />}
       <SiteField name="siteId" label={labels.siteName} initialSiteName={initialSiteName} />
     </>
   );
@@ -58,8 +62,8 @@ export function UnitForm({ unit, ...screenProps }) {
   return (
     <FormScreen form={form} {...screenProps}>
       <TextField name="serial" label={labels.serial} {...SERIAL_INPUT_PROPS} />
-      <LabelCodeField />
-      <SharedUnitFields initialSiteName={unit.siteName} />
+      <LabelCodeField unit={unit} />
+      <SharedUnitFields initialSiteName={joinDetails(unit.siteName, unit.siteRegion)} />
       <TextField
         name="sitePosition"
         label={labels.sitePosition}

@@ -26,8 +26,10 @@ export function UnitHeaderCard({ unit, templateItems, onAssign }) {
   const { haptics } = useAdapters();
   const { showWarning } = useFeedback();
   const { sheet, openSheet } = useSheet();
-  const handover = useHandoverTask({ unit, openSheet, navigate: router.push });
+  const handover = useHandoverTask({ unit, openSheet, navigate: router.navigate });
   const canAdvance = !unit.archivedAt && canMoveIntoStage(user, getNextStage(unit.stage));
+  // With `stage`, the checklist does not switch to the next stage when someone else advances the unit.
+  const checklistPath = `/units/${unit.id}/checklist?stage=${unit.stage}`;
 
   /** A blocked advance leads to what blocks it. */
   function startAdvance() {
@@ -35,10 +37,10 @@ export function UnitHeaderCard({ unit, templateItems, onAssign }) {
     if (!refusal) return openSheet(AdvanceSheet, { unit });
     if (refusal.code === 'CHECKLIST_INCOMPLETE') {
       haptics.signalWarning();
-      return router.push(`/units/${unit.id}/checklist?isBlocked=true`);
+      return router.navigate(`${checklistPath}&isBlocked=true`);
     }
     showWarning(refusal.message);
-    router.push(`/units/${unit.id}/defects/${refusal.details.defectIds[0]}`);
+    router.navigate(`/units/${unit.id}/defects/${refusal.details.defectIds[0]}`);
   }
 
   const writeActions = [
@@ -54,7 +56,7 @@ export function UnitHeaderCard({ unit, templateItems, onAssign }) {
   const checklistAction = {
     label: checklistText.title,
     icon: 'checkbox-outline',
-    onPress: () => router.push(`/units/${unit.id}/checklist`),
+    onPress: () => router.navigate(checklistPath),
   };
 
   return (

@@ -36,7 +36,7 @@ function ArchiveSheet({ unit, onClose }) {
 export function UnitMenuSheet({ unit, openSheet, onClose }) {
   const user = useCurrentUser();
   const canChange = (permission) => !unit.archivedAt && hasPermission(user, permission);
-  const openScreen = (path) => () => router.push(`/units/${unit.id}/${path}`);
+  const openScreen = (path) => () => router.navigate(`/units/${unit.id}/${path}`);
 
   const choices = [
     !unit.archivedAt && { title: defectText.report, icon: 'warning', onPress: openScreen('defects/new') },

@@ -8,7 +8,7 @@ import { assignmentText, unitText } from '../../locales/units.js';
 import { SiteSheet } from '../sites/SiteSheet.js';
 import { EngineerSheet } from '../users/EngineerSheet.js';
 
-/** Returns `{ sheet, editSite, editEngineer }`. A function is undefined when the user may not make that change. */
+/** Returns `{ sheet, isSaving, editSite, editEngineer }`. A function that the user may not call is undefined. */
 export function useDeploymentEditor(unit) {
   const { sheet, openSheet } = useSheet();
   const { updateUnit, assignUnit } = useUnitMutations();
@@ -29,5 +29,11 @@ export function useDeploymentEditor(unit) {
     openSheet(SiteSheet, { selectedId: unit.siteId, noneLabel: unitText.noSite, onSelect: siteChange.run });
   const editEngineer = () =>
     openSheet(EngineerSheet, { selectedId: unit.assignedEngineerId, onSelect: assignment.run });
-  return { sheet, editSite: canSetSite ? editSite : undefined, editEngineer: canAssign ? editEngineer : undefined };
+  const isSaving = siteChange.isRunning || assignment.isRunning;
+  return {
+    sheet,
+    isSaving,
+    editSite: canSetSite ? editSite : undefined,
+    editEngineer: canAssign ? editEngineer : undefined,
+  };
 }
