@@ -2,6 +2,8 @@
 import { ApiError } from '@cellhaul/domain';
 import { Piscina } from 'piscina';
 
+const PARSING_TIMEOUT_MS = 60_000;
+
 const workerPool = new Piscina({
   filename: new URL('./worker.js', import.meta.url).href,
   minThreads: 0,
@@ -11,11 +13,13 @@ const workerPool = new Piscina({
   resourceLimits: { maxOldGenerationSizeMb: 1024 },
 });
 
-/** See `parseSpreadsheet` for `task` and the result. */
-export async function parseSpreadsheetInWorker(task) {
-  const { spreadsheet, refusal } = await workerPool.run(task).catch((error) => {
-    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    throw new ApiError('FILE_TOO_LARGE', { message: 'The spreadsheet has too many cells. Remove unused columns.' });
+/** See `parseSpreadsheet` for `task` and the result. A thread that exceeds `timeoutMs` or its heap is ended. */
+export async function parseSpreadsheetInWorker(task, timeoutMs = PARSING_TIMEOUT_MS) {
+  const signal = AbortSignal.timeout(timeoutMs);
+  const { spreadsheet, refusal } = await workerPool.run(task, { signal }).catch((error) => {
+    if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    const message = 'The spreadsheet has too many cells to read. Copy the table to a new file, or split it.';
+    throw new ApiError('FILE_TOO_LARGE', { message });
   });
   if (refusal) throw new ApiError(refusal.code, refusal);
   return spreadsheet;

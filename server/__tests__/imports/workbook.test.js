@@ -15,6 +15,11 @@ function declareSheetSize(sizeBytes) {
   return bytes;
 }
 
+function corruptSheet() {
+  const dataOffset = SAMPLE.indexOf(SHEET_PATH) + SHEET_PATH.length;
+  return Buffer.from(SAMPLE).fill(0xff, dataOffset, dataOffset + 100);
+}
+
 test('reads number, date and formula cells as the CSV sample has them', async () => {
   const csvResult = await parseFile('units', readSample('units.csv'));
 
@@ -60,7 +65,8 @@ test('rejects a numeric serial of more than 15 digits', async () => {
 test.each([
   ['a truncated workbook', SAMPLE.subarray(0, 3000), 'UNREADABLE_SPREADSHEET'],
   ['a ZIP that is not a workbook', zipSync({ 'units.csv': readSample('units.csv') }), 'UNREADABLE_SPREADSHEET'],
-  ['a workbook that unpacks to 1 GB', declareSheetSize(2 ** 30), 'FILE_TOO_LARGE'],
+  ['a workbook with a corrupt sheet', corruptSheet(), 'UNREADABLE_SPREADSHEET'],
+  ['a workbook that unpacks to 201 MB', zipSync({ [SHEET_PATH]: new Uint8Array(201 * 2 ** 20) }), 'FILE_TOO_LARGE'],
   ['a workbook that understates its unpacked size', declareSheetSize(100), 'UNREADABLE_SPREADSHEET'],
 ])('refuses %s', async (_description, bytes, code) => {
   await expect(parseUnits(bytes)).rejects.toMatchObject({ code });

@@ -21,7 +21,9 @@ const PARSER_OPTIONS = {
 function decodeText(bytes) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (encoding) return iconv.decode(bytes, encoding);
-  throw new ApiError('UNSUPPORTED_FILE_TYPE', { message: 'Save the spreadsheet as CSV or XLSX, with no password' });
+  throw new ApiError('UNSUPPORTED_FILE_TYPE', {
+    message: 'Save the spreadsheet as XLSX or CSV UTF-8, with no password',
+  });
 }
 
 /** Returns the delimiter that yields the most known headers. Counting characters fails on titles and decimal commas. */

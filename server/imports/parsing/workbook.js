@@ -1,11 +1,12 @@
 // Reads the rows of one sheet of an XLSX workbook.
 import { ApiError, createFieldError } from '@cellhaul/domain';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
 import { appendRow } from './rows.js';
 
 const MAX_UNPACKED_SIZE_MB = 200;
 const MAX_DEFLATE_RATIO = 1032;
+const SHEET_LIST_ENTRY = /(\[Content_Types\]\.xml|workbook\d*\.xml|\.rels)$/i;
 
 /** Unpacks nothing. The reader rejects an entry that outgrows its declared size, unless that size is 0. */
 function assertUnpackedSize(bytes) {
@@ -23,8 +24,10 @@ function assertUnpackedSize(bytes) {
 }
 
 async function listVisibleSheetNames(bytes) {
+  // Given the whole workbook, readXlsx would parse all of its text just to list the sheets.
+  const entries = unzipSync(bytes, { filter: ({ name }) => SHEET_LIST_ENTRY.test(name) });
   const sheetNames = [];
-  await readXlsx(bytes, {
+  await readXlsx(zipSync(entries, { level: 0 }), {
     sheets: ({ name, hidden, veryHidden }) => {
       if (!hidden && !veryHidden) sheetNames.push(name);
       return false;
@@ -61,7 +64,7 @@ export async function readWorkbookSheet(bytes, sheetName) {
     return await readSheetRows(bytes, sheetName);
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    // The bytes are in memory, so the ZIP, zlib and XML layers fail only on what the client sent.
+    // The ZIP, DEFLATE and XML layers share no error class, and fail only on the bytes that the client sent.
     const message = 'The file is damaged or is not an XLSX workbook. Save it again as XLSX or CSV.';
     throw new ApiError('UNREADABLE_SPREADSHEET', { message });
   }
