@@ -1,17 +1,18 @@
 // Queries and mutations for a site's readiness, acceptances and handover package.
 import { useAdapters } from '../contexts/AppContext.js';
 import { useServices } from '../contexts/UserContext.js';
-import { fetchAllPages, useScreenQuery, useWrite } from './queries.js';
+import { fetchAllPages, getRecordUrl, useScreenQuery, useWrite } from './queries.js';
 
 /** The query's data is `{ site, units, acceptances }`, where each unit has its readiness. */
 export function useSiteHandover(siteId) {
   const { api } = useServices();
+  const siteUrl = getRecordUrl('/sites', siteId);
 
   async function fetchSiteHandover() {
     const [site, units, acceptances] = await Promise.all([
-      api.get(`/sites/${siteId}`),
-      fetchAllPages(api, `/sites/${siteId}/readiness`),
-      fetchAllPages(api, `/sites/${siteId}/acceptances`),
+      api.get(siteUrl),
+      fetchAllPages(api, `${siteUrl}/readiness`),
+      fetchAllPages(api, `${siteUrl}/acceptances`),
     ]);
     return { site, units, acceptances };
   }

@@ -1,10 +1,8 @@
 // Imports and exports spreadsheets.
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAdapters } from '../contexts/AppContext.js';
 import { useServices } from '../contexts/UserContext.js';
 import { toCalendarDate } from '../utils/formatting.js';
-import { FILE_QUERY_OPTIONS } from './queries.js';
 
 // The server sends nothing while it imports the rows.
 const IMPORT_IDLE_TIMEOUT_MS = 120_000;
@@ -13,43 +11,32 @@ const MIME_TYPES_BY_FORMAT = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-/** `previewQuery` is a dry run of `file` with `options`. `uploadProgress` is null while no request is under way. */
-export function useImport({ kind, file, options }) {
+/** A draft is `{ id, file, options, preview }`, where `preview` is the result of a dry run. */
+export function useImport(kind) {
   const { api } = useServices();
-  const [uploadProgress, setUploadProgress] = useState(null);
+  const { crypto } = useAdapters();
+  const [uploadProgress, setUploadProgress] = useState(0);
 
-  async function sendFile(dryRun) {
+  function sendFile(file, options, idempotencyKey) {
     const { columnMapping, defaultValues } = options;
-    const data = {
-      ...options,
-      dryRun,
-      columnMapping: JSON.stringify(columnMapping),
-      defaultValues: JSON.stringify(defaultValues),
-    };
     setUploadProgress(0);
-    try {
-      const request = { url: `/imports/${kind}`, data, file, idleTimeoutMs: IMPORT_IDLE_TIMEOUT_MS };
-      // A progress event can arrive after the response.
-      return await api.uploadFile({
-        ...request,
-        onProgress: (fraction) => setUploadProgress((current) => (current === null ? null : fraction)),
-      });
-    } finally {
-      setUploadProgress(null);
-    }
+    return api.uploadFile({
+      url: `/imports/${kind}`,
+      data: { ...options, columnMapping: JSON.stringify(columnMapping), defaultValues: JSON.stringify(defaultValues) },
+      file,
+      headers: { 'Idempotency-Key': idempotencyKey },
+      idleTimeoutMs: IMPORT_IDLE_TIMEOUT_MS,
+      onProgress: setUploadProgress,
+    });
   }
 
-  const { data, error, refetch, isFetching } = useQuery({
-    ...FILE_QUERY_OPTIONS,
-    queryKey: ['file', 'import', file.uri, options],
-    queryFn: () => sendFile(true),
-    placeholderData: keepPreviousData,
-  });
-  return {
-    previewQuery: { data, error, isFetching, reload: refetch },
-    uploadProgress,
-    importRows: () => sendFile(false),
-  };
+  async function createDraft(file, options) {
+    // With an empty key the server does not store the response, which can list 50,000 errors.
+    const preview = await sendFile(file, { ...options, dryRun: true }, '');
+    return { id: crypto.createUuid(), file, options, preview };
+  }
+
+  return { uploadProgress, createDraft, importDraft: ({ id, file, options }) => sendFile(file, options, id) };
 }
 
 /** Returns `exportUnits(filters, format)`, which ends in the share sheet. */

@@ -1,7 +1,10 @@
 // Text for selecting many units and acting on them.
-import { getNextStage, STAGE_NAMES } from '@cellhaul/domain';
+import { STAGE_NAMES } from '@cellhaul/domain';
 import { formatNumber } from '../utils/formatting.js';
-import { formatCount } from './common.js';
+import { userText } from './accounts.js';
+import { formatCount, formatShortList } from './common.js';
+
+const MAX_LISTED_CODE_COUNT = 20;
 
 export const selectionText = {
   title: (count) => `${formatCount(count, 'unit')} selected`,
@@ -14,17 +17,17 @@ export const selectionText = {
   pasteField: 'Serial numbers',
   pasteHint: 'Separated by lines, spaces or commas',
   findUnits: 'Find units',
-  unresolvedCodes: (codes) => `Not found among your units: ${codes.join(', ')}`,
+  unresolvedCodes: (codes) => `Not found among your units: ${formatShortList(codes, MAX_LISTED_CODE_COUNT)}`,
   empty: { title: 'No units selected', message: 'Select units in the Units list, or scan several.' },
 };
 
 export const bulkActionText = {
   action: 'Bulk actions',
-  advance(stages) {
-    return stages.length === 1 ? `Advance to ${STAGE_NAMES[getNextStage(stages[0])]}` : 'Advance one stage';
-  },
-  advanceExplanation:
-    'Each unit moves if its checklist is finished and nothing blocks it. The others are listed afterwards.',
+  advance: 'Advance one stage',
+  chooseStage: 'The selected units are at different stages. Choose which to move.',
+  unitsAtStage: (count, stage) => `${formatCount(count, 'unit')} now at ${STAGE_NAMES[stage]}`,
+  advanceExplanation: (stage) =>
+    `Each selected unit at ${STAGE_NAMES[stage]} moves if its checklist is finished and nothing blocks it. Any that can't move are listed afterwards.`,
   confirmAdvance: (count) => `Advance ${formatCount(count, 'unit')}`,
   tickItems: 'Tick items',
   tickExplanation: 'Items that need a photo or a reading are done unit by unit.',
@@ -32,6 +35,8 @@ export const bulkActionText = {
   addToShipment: 'Add to shipment',
   noPlannedShipments: { title: 'No planned shipments', message: 'Create one in the Shipments tab first.' },
   otherDestination: 'Goes to another site',
+  reassignmentWarning: ({ name, lastActiveAt }, currentTime) =>
+    `${name} has units in this selection. ${userText.lastSynced(lastActiveAt, currentTime)}. If you reassign them, any unsent work waits on that phone until they are assigned back.`,
   attachDocument: 'Attach document',
   deliverDirect: 'Delivered direct',
   deliverDirectExplanation:
@@ -55,7 +60,8 @@ export const labelText = {
 export const scanSessionText = {
   modes: { select: 'Select many', register: 'Register many' },
   hint: 'Scan one label after another',
-  added: (label) => `${label} added`,
+  resumed: 'Continuing with your earlier scans',
+  added: ({ label, isUnchecked }) => (isUnchecked ? `${label} added, to be checked when you finish` : `${label} added`),
   removed: (label) => `${label} removed`,
   repeated: (label) => `${label} was already scanned`,
   problem: (label, reason) => `${label}: ${reason}`,

@@ -22,6 +22,11 @@ export const defectText = {
   close: 'Close defect',
   closed: 'Defect closed',
   reopen: 'Reopen',
+  reopenQuestion: {
+    title: 'Reopen this defect?',
+    message: 'Its resolution moves to the change history, and it must be resolved again.',
+    confirmLabel: 'Reopen defect',
+  },
   reopened: 'Defect reopened',
   awaitingClosure: 'The handover stays a draft until a manager closes this defect',
 };

@@ -1,16 +1,13 @@
 // Text for importing and exporting spreadsheets.
-import { formatNumber, formatPercent } from '../utils/formatting.js';
-import { formatCount } from './common.js';
+import { formatNumber, formatPercent, joinDetails } from '../utils/formatting.js';
+import { formatCount, formatShortList } from './common.js';
 
 const NOUNS_BY_KIND = { units: 'unit', sites: 'site' };
 const MAX_LISTED_NAME_COUNT = 5;
 
 function listSiteNames(sites) {
-  const names = sites
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(({ name }) => name)
-    .join(', ');
-  return sites.length > MAX_LISTED_NAME_COUNT ? `${names} and ${sites.length - MAX_LISTED_NAME_COUNT} more` : names;
+  const names = sites.map(({ name }) => name);
+  return formatShortList(names, MAX_LISTED_NAME_COUNT);
 }
 
 export const importText = {
@@ -28,7 +25,6 @@ export const importText = {
   },
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
-  unreadable: "This file can't be imported",
   progress: (fraction) => (fraction < 1 ? `Uploading ${formatPercent(fraction)}` : 'Reading the rows…'),
   rowCount: (count) => formatCount(count, 'row'),
   newCount: (count) => `${formatNumber(count)} new`,
@@ -50,7 +46,11 @@ export const importText = {
   errors: 'Rows that will be left out',
   row: (rowNumber) => `Row ${rowNumber}`,
   confirm: (kind, count) => (count > 0 ? `Import ${formatCount(count, NOUNS_BY_KIND[kind])}` : 'Nothing to import'),
-  imported: (kind, count) => `${formatCount(count, NOUNS_BY_KIND[kind])} imported`,
+  imported: (kind, { createdCount, rejectedCount }) =>
+    joinDetails(
+      `${formatCount(createdCount, NOUNS_BY_KIND[kind])} imported`,
+      rejectedCount > 0 && `${formatCount(rejectedCount, 'row')} left out`,
+    ),
 };
 
 export const exportText = {

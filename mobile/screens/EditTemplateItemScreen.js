@@ -1,6 +1,6 @@
 // Edits or retires a checklist template item.
 import { ApiError } from '@cellhaul/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
 import { TemplateItemForm } from '../components/templates/TemplateItemForm.js';
 import { Button } from '../components/ui/Button.js';
@@ -12,6 +12,7 @@ import { navigateBack } from '../utils/navigation.js';
 
 export function EditTemplateItemScreen() {
   const { itemId } = useLocalSearchParams();
+  const navigation = useNavigation();
   const { data: templateItems, error } = useTemplateItems();
   const { updateItem, retireItem } = useTemplateMutations();
   const { askConfirmation, showSuccess } = useFeedback();
@@ -24,13 +25,17 @@ export function EditTemplateItemScreen() {
     if (!(await askConfirmation(templateText.retireQuestion))) return;
     await retireItem(itemId);
     showSuccess(templateText.retired);
-    navigateBack();
+    if (navigation.isFocused()) navigateBack();
   });
 
   return (
     <QueryScreen title={templateText.edit} query={query}>
       {(item) => (
-        <TemplateItemForm title={templateText.edit} item={item} onSubmit={(fields) => updateItem(itemId, fields)}>
+        <TemplateItemForm
+          title={templateText.edit}
+          item={item}
+          onSubmit={(_fields, changes) => updateItem(itemId, changes)}
+        >
           <Button label={templateText.retire} tone="danger" isLoading={retirement.isRunning} onPress={retirement.run} />
         </TemplateItemForm>
       )}

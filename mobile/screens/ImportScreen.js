@@ -1,128 +1,105 @@
 // Imports units or sites from a spreadsheet, after a preview in which the user corrects how it is read.
-import { IMPORT_KINDS } from '@cellhaul/domain';
-import { useState } from 'react';
-import { ColumnSection } from '../components/imports/ColumnSection.js';
-import { ImportSummary } from '../components/imports/ImportSummary.js';
-import { GroupedList } from '../components/layout/GroupedList.js';
-import { QueryFallback } from '../components/layout/QueryFallback.js';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+import { ImportPreview } from '../components/imports/ImportPreview.js';
 import { Screen } from '../components/layout/Screen.js';
+import { ScreenWakeLock } from '../components/layout/ScreenWakeLock.js';
 import { ScrollContent } from '../components/layout/ScrollContent.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { ProgressBar } from '../components/ui/ProgressBar.js';
-import { Row } from '../components/ui/Row.js';
 import { Text } from '../components/ui/Text.js';
 import { useAdapters } from '../contexts/AppContext.js';
 import { useFeedback } from '../contexts/FeedbackContext.js';
 import { assertFileSize } from '../hooks/documents.js';
+import { useDiscardConfirmation } from '../hooks/forms.js';
 import { useTask } from '../hooks/queries.js';
-import { useSheet } from '../hooks/sheets.js';
 import { useImport } from '../hooks/spreadsheets.js';
 import { importText } from '../locales/spreadsheets.js';
-import { getErrorMessage, isRetryableError } from '../utils/errorMessages.js';
-import { joinDetails } from '../utils/formatting.js';
 import { navigateBack } from '../utils/navigation.js';
 
-const ERROR_GROUP = { id: 'errors', title: importText.errors };
+const DEFAULT_OPTIONS = { columnMapping: {}, defaultValues: {} };
 
-function PreviewFallback({ query, onChooseFile }) {
-  if (!query.error || isRetryableError(query.error)) return <QueryFallback query={query} />;
+function UploadProgress({ fraction }) {
+  const label = importText.progress(fraction);
   return (
-    <EmptyState
-      icon="alert-circle"
-      tone="danger"
-      title={importText.unreadable}
-      message={getErrorMessage(query.error)}
-      action={{ label: importText.chooseFile, onPress: onChooseFile }}
-    />
+    <>
+      <ScreenWakeLock />
+      <Text variant="label">{label}</Text>
+      <ProgressBar fraction={fraction} label={label} />
+    </>
   );
 }
 
-function ImportPreview({ kind, file, onChooseFile }) {
-  const [options, setOptions] = useState({ columnMapping: {}, defaultValues: {} });
-  const { previewQuery, uploadProgress, importRows } = useImport({ kind, file, options });
-  const { sheet, openSheet } = useSheet();
+function ImportScreen({ kind }) {
+  const navigation = useNavigation();
+  const { documentPicker } = useAdapters();
   const { showSuccess } = useFeedback();
-  const preview = previewQuery.data;
-  const sectionProps = { kind, preview, options, onChange: setOptions, openSheet };
+  const confirmDiscard = useDiscardConfirmation();
+  const { uploadProgress, createDraft, importDraft } = useImport(kind);
+  const [draft, setDraft] = useState(null);
+  const isImported = useRef(false);
 
-  const importing = useTask(async () => {
-    const { createdCount } = await importRows();
-    showSuccess(importText.imported(kind, createdCount));
-    navigateBack();
+  // A file or an option that the server refuses leaves the previous draft on screen.
+  const previewing = useTask(({ file, options }) => createDraft(file, options).then(setDraft));
+
+  const picking = useTask(async () => {
+    const file = await documentPicker.pickFile({ kind: 'spreadsheet' });
+    if (!file) return;
+    assertFileSize(file);
+    previewing.run({ file, options: DEFAULT_OPTIONS });
   });
 
+  const importing = useTask(async () => {
+    showSuccess(importText.imported(kind, await importDraft(draft)));
+    isImported.current = true;
+    if (navigation.isFocused()) navigateBack();
+  });
+
+  const hasCorrections = draft !== null && draft.options !== DEFAULT_OPTIONS;
+  usePreventRemove(hasCorrections && !importing.isRunning, async ({ data }) => {
+    if (isImported.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  const isBusy = previewing.isRunning || importing.isRunning;
+  const fileAction = { icon: 'folder-open-outline', isDisabled: isBusy, onPress: picking.run };
   const footer = (
     <>
-      {uploadProgress !== null && <Text variant="label">{importText.progress(uploadProgress)}</Text>}
-      {uploadProgress !== null && <ProgressBar fraction={uploadProgress} label={importText.progress(uploadProgress)} />}
-      {preview && (
+      {isBusy && <UploadProgress fraction={uploadProgress} />}
+      {draft && (
         <Button
-          label={importText.confirm(kind, preview.createdCount)}
-          isDisabled={preview.createdCount === 0}
-          isLoading={importing.isRunning || previewQuery.isFetching}
+          label={importText.confirm(kind, draft.preview.createdCount)}
+          isDisabled={draft.preview.createdCount === 0}
+          isLoading={isBusy}
           onPress={importing.run}
         />
       )}
-    </>
-  );
-  const header = (
-    <>
-      <ImportSummary file={file} {...sectionProps} />
-      <ColumnSection {...sectionProps} />
     </>
   );
 
   return (
     <Screen
       title={importText.title(kind)}
-      actions={[{ label: importText.chooseAnotherFile, icon: 'folder-open-outline', onPress: onChooseFile }]}
+      actions={[draft && { ...fileAction, label: importText.chooseAnotherFile }]}
       footer={footer}
     >
-      {preview ? (
-        <GroupedList
-          query={{ data: preview.errors }}
-          header={header}
-          getGroup={() => ERROR_GROUP}
-          getKey={({ rowNumber, field }) => `${rowNumber}:${field}`}
-          renderItem={({ rowNumber, field, message }) => (
-            <Row
-              title={joinDetails(importText.row(rowNumber), IMPORT_KINDS[kind].fields[field]?.displayName)}
-              detail={message}
-            />
-          )}
+      {draft ? (
+        <ImportPreview
+          kind={kind}
+          draft={draft}
+          isDisabled={isBusy}
+          onChange={(options) => previewing.run({ file: draft.file, options })}
         />
       ) : (
         <ScrollContent>
-          <PreviewFallback query={previewQuery} onChooseFile={onChooseFile} />
+          <EmptyState
+            icon="grid"
+            {...importText.introductions[kind]}
+            action={{ ...fileAction, label: importText.chooseFile }}
+          />
         </ScrollContent>
       )}
-      {sheet}
-    </Screen>
-  );
-}
-
-function ImportScreen({ kind }) {
-  const { documentPicker } = useAdapters();
-  const [file, setFile] = useState(null);
-
-  const picking = useTask(async () => {
-    const pickedFile = await documentPicker.pickFile({ kind: 'spreadsheet' });
-    if (!pickedFile) return;
-    assertFileSize(pickedFile);
-    setFile(pickedFile);
-  });
-
-  if (file) return <ImportPreview key={file.uri} kind={kind} file={file} onChooseFile={picking.run} />;
-  return (
-    <Screen title={importText.title(kind)}>
-      <ScrollContent>
-        <EmptyState
-          icon="grid"
-          {...importText.introductions[kind]}
-          action={{ label: importText.chooseFile, icon: 'folder-open', onPress: picking.run }}
-        />
-      </ScrollContent>
     </Screen>
   );
 }

@@ -1,36 +1,62 @@
-// Scans the units that go onto a planned shipment.
-import { findLoadingRefusal, isUnitForAnotherSite } from '@cellhaul/domain';
-import { useLocalSearchParams } from 'expo-router';
+// Scans the units that go onto a planned shipment. Scanning works offline; adding the units needs a connection.
+import { findLoadingRefusal, getCodeKey, isUnitForAnotherSite } from '@cellhaul/domain';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useBulkResult } from '../components/bulk/useBulkResult.js';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
 import { ContinuousScanner } from '../components/scanner/ContinuousScanner.js';
-import { useBulkMutations } from '../hooks/bulkActions.js';
+import { useServices } from '../contexts/UserContext.js';
+import { useBulkMutations, useCodeResolver } from '../hooks/bulkActions.js';
 import { useTask } from '../hooks/queries.js';
-import { useScanSession, useUnitScanResolver } from '../hooks/scanSessions.js';
+import { useScanSession } from '../hooks/scanSessions.js';
 import { useShipment } from '../hooks/shipments.js';
 import { scanSessionText } from '../locales/bulkActions.js';
+import { scannerText } from '../locales/scanner.js';
 import { shipmentText } from '../locales/shipments.js';
+import { createUnmatchedScan } from '../services/scanSession.js';
+import { lookUpUnit } from '../services/unitLookup.js';
+import { getCodeLabel } from '../utils/labelFields.js';
 import { navigateBack } from '../utils/navigation.js';
 
+async function resolveLoadingScan(services, shipment, code) {
+  const { unit, failure } = await lookUpUnit(services, code);
+  if (failure === 'notCached') return { ...createUnmatchedScan(code), isUnchecked: true };
+  if (failure) return { label: getCodeLabel(code), refusal: scannerText.failures[failure].title };
+
+  const isLoaded = unit.shipmentId === shipment.id;
+  return {
+    id: getCodeKey(unit.serial),
+    label: unit.serial,
+    code,
+    refusal: isLoaded ? shipmentText.inThisShipment : findLoadingRefusal(unit, shipment.id)?.message,
+    warning: isUnitForAnotherSite(unit, shipment) ? shipmentText.anotherSite : undefined,
+  };
+}
+
+function createUnregisteredRefusal(code) {
+  return { serial: getCodeLabel(code), message: scannerText.failures.unregistered.title };
+}
+
 function LoadingScanner({ shipment }) {
+  const services = useServices();
+  const navigation = useNavigation();
   const session = useScanSession(`load-${shipment.id}`);
-  const resolveUnitScan = useUnitScanResolver();
-  const { addToShipment } = useBulkMutations(session.scans.map(({ unit }) => unit));
+  const resolveCodes = useCodeResolver();
+  const { addToShipment } = useBulkMutations();
   const { resultSheet, showResult } = useBulkResult();
 
-  async function resolveScan(code) {
-    const scan = await resolveUnitScan(code);
-    if (scan.refusal) return scan;
-    if (scan.unit.shipmentId === shipment.id) return { ...scan, refusal: shipmentText.inThisShipment };
+  async function addScannedUnits(scans) {
+    const { units, notFoundCodes } = await resolveCodes(scans.map(({ code }) => code));
+    const refusals = notFoundCodes.map(createUnregisteredRefusal);
+    if (units.length === 0) return { succeededUnitIds: [], refusals };
 
-    const warning = isUnitForAnotherSite(scan.unit, shipment) ? shipmentText.anotherSite : undefined;
-    return { ...scan, warning, refusal: findLoadingRefusal(scan.unit, shipment.id)?.message };
+    const result = await addToShipment(units, shipment.id);
+    return { ...result, refusals: [...result.refusals, ...refusals] };
   }
 
   const loading = useTask(async () => {
-    const result = await addToShipment(shipment.id);
+    const result = await addScannedUnits(session.scans);
     await session.removeScans(session.scans);
-    if (showResult(result)) navigateBack();
+    if (showResult(result) && navigation.isFocused()) navigateBack();
   });
 
   const finishButton = {
@@ -43,7 +69,7 @@ function LoadingScanner({ shipment }) {
       <ContinuousScanner
         title={scanSessionText.loadTitle(shipment.reference)}
         session={session}
-        resolveScan={resolveScan}
+        resolveScan={(code) => resolveLoadingScan(services, shipment, code)}
         isPaused={loading.isRunning || resultSheet !== null}
         finishButton={finishButton}
       />

@@ -1,7 +1,7 @@
 // Scans arriving units against a shipment's manifest, stores the receipt, and offers their next step.
-import { getCodeKey, indexUnitsByCodeKey, resolveScannedUnit } from '@cellhaul/domain';
+import { indexUnitsByCodeKey, resolveScannedUnit } from '@cellhaul/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { Sheet } from '../components/feedback/Sheet.js';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
 import { ContinuousScanner } from '../components/scanner/ContinuousScanner.js';
@@ -11,45 +11,62 @@ import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useSelectionOpener } from '../hooks/bulkActions.js';
 import { useTask } from '../hooks/queries.js';
 import { useScanSession } from '../hooks/scanSessions.js';
+import { useSheet } from '../hooks/sheets.js';
 import { useShipment, useShipmentMutations } from '../hooks/shipments.js';
 import { receiptText } from '../locales/bulkActions.js';
-import { getCodeLabel } from '../utils/labelFields.js';
+import { createUnmatchedScan } from '../services/scanSession.js';
 import { navigateBack } from '../utils/navigation.js';
 
-/** Compares the scans with the manifest as it is now, which can have changed since they were made. */
-function createReceipt(units, scans) {
+function resolveManifestScan(code, unitsByCodeKey) {
+  const unit = resolveScannedUnit(code, unitsByCodeKey);
+  if (unit) return { id: unit.id, label: unit.serial, code };
+  return { ...createUnmatchedScan(code), warning: receiptText.notInShipment };
+}
+
+/** Compares `scans` with the manifest as it is now, which can have changed since they were made. */
+function createReceipt({ units, unitsByCodeKey, scans }) {
   const unitIds = new Set(units.map(({ id }) => id));
-  const scannedIds = new Set(scans.map(({ id }) => id));
+  const findUnitId = ({ id, code }) => (unitIds.has(id) ? id : resolveScannedUnit(code, unitsByCodeKey)?.id);
+  const scannedIds = new Set(scans.map(findUnitId));
   return {
     receivedUnitIds: [...unitIds].filter((id) => scannedIds.has(id)),
     missingUnitIds: [...unitIds].filter((id) => !scannedIds.has(id)),
-    unexpectedCodes: scans.filter(({ id }) => !unitIds.has(id)).map(({ code }) => code),
+    unexpectedCodes: scans.filter((scan) => !findUnitId(scan)).map(({ code }) => code),
   };
 }
 
+function ConfirmationSheet({ onSave, onClose, children }) {
+  const saving = useTask(async () => {
+    await onSave();
+    onClose();
+  });
+  const footer = <Button label={receiptText.save} isLoading={saving.isRunning} onPress={saving.run} />;
+  return (
+    <Sheet title={receiptText.detailTitle} footer={footer} onClose={onClose}>
+      {children}
+    </Sheet>
+  );
+}
+
 function ReceivingScanner({ shipment }) {
+  const { units } = shipment;
   const session = useScanSession(`receive-${shipment.id}`);
   const { addReceipt } = useShipmentMutations();
   const openSelection = useSelectionOpener();
   const { showSuccess } = useFeedback();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const receipt = createReceipt(shipment.units, session.scans);
+  const { sheet, openSheet } = useSheet();
+  const unitsByCodeKey = useMemo(() => indexUnitsByCodeKey(units), [units]);
+  const receipt = createReceipt({ units, unitsByCodeKey, scans: session.scans });
   const { receivedUnitIds, unexpectedCodes } = receipt;
 
-  function resolveScan(code) {
-    const unit = resolveScannedUnit(code, indexUnitsByCodeKey(shipment.units));
-    if (unit) return { id: unit.id, label: unit.serial, code };
-    return { id: getCodeKey(code), label: getCodeLabel(code), code, warning: receiptText.notInShipment };
-  }
-
-  const saving = useTask(async () => {
+  async function saveReceipt() {
     await addReceipt(shipment, { receivedUnitIds, unexpectedCodes });
     await session.removeScans(session.scans);
     showSuccess(receiptText.saved);
-    const receivedUnits = shipment.units.filter(({ id }) => receivedUnitIds.includes(id));
+    const receivedUnits = units.filter(({ id }) => receivedUnitIds.includes(id));
     if (receivedUnits.length > 0) openSelection(receivedUnits, router.replace);
     else navigateBack();
-  });
+  }
 
   const summary = <ReceiptSummary shipment={shipment} receipt={receipt} />;
   return (
@@ -57,23 +74,15 @@ function ReceivingScanner({ shipment }) {
       <ContinuousScanner
         title={receiptText.title(shipment.reference)}
         session={session}
-        resolveScan={resolveScan}
-        countLabel={receiptText.receivedOf(receivedUnitIds.length, shipment.units.length)}
+        resolveScan={(code) => resolveManifestScan(code, unitsByCodeKey)}
+        countLabel={receiptText.receivedOf(receivedUnitIds.length, units.length)}
         reviewContent={summary}
-        isPaused={isConfirming}
-        finishButton={{ onPress: () => setIsConfirming(true) }}
+        isPaused={sheet !== null}
+        finishButton={{ onPress: () => openSheet(ConfirmationSheet, { children: summary, onSave: saveReceipt }) }}
       >
         <ReceiptProblemBadges receipt={receipt} />
       </ContinuousScanner>
-      {isConfirming && (
-        <Sheet
-          title={receiptText.detailTitle}
-          footer={<Button label={receiptText.save} isLoading={saving.isRunning} onPress={saving.run} />}
-          onClose={() => setIsConfirming(false)}
-        >
-          {summary}
-        </Sheet>
-      )}
+      {sheet}
     </>
   );
 }

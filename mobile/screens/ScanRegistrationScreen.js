@@ -1,13 +1,11 @@
 // Scans the labels of new units, then registers them all with the details that they share.
-import { getCodeKey, serialSchema } from '@cellhaul/domain';
-import { router } from 'expo-router';
-import { ContinuousScanner } from '../components/scanner/ContinuousScanner.js';
+import { getCodeKey, unitSchema } from '@cellhaul/domain';
+import { router, useNavigation } from 'expo-router';
 import { useBulkResult } from '../components/bulk/useBulkResult.js';
-import { FormSheet } from '../components/forms/FormSheet.js';
-import { getUnitFormValues, SharedUnitFields, unitFormSchema } from '../components/units/UnitForm.js';
+import { SharedFieldsSheet } from '../components/bulk/SharedFieldsSheet.js';
+import { ContinuousScanner } from '../components/scanner/ContinuousScanner.js';
 import { useServices } from '../contexts/UserContext.js';
 import { useSelectionOpener } from '../hooks/bulkActions.js';
-import { useSchemaForm } from '../hooks/forms.js';
 import { useScanSession } from '../hooks/scanSessions.js';
 import { useSheet } from '../hooks/sheets.js';
 import { useUnitMutations } from '../hooks/units.js';
@@ -16,79 +14,66 @@ import { requestForEachUnit } from '../services/sequentialRequests.js';
 import { lookUpUnit } from '../services/unitLookup.js';
 import { getCodeLabel, getLabelFields } from '../utils/labelFields.js';
 
-const sharedFieldsSchema = unitFormSchema.omit({ serial: true, qrCode: true, sitePosition: true });
-
-/** Returns the fields that have the same value on all of `labels`. */
-function getCommonFields(labels) {
-  return Object.fromEntries(
-    Object.entries(labels[0]).filter(([name, value]) => labels.every((label) => label[name] === value)),
-  );
+/** A value outside a unit's limits is omitted, so that the shared value replaces it. */
+function getValidLabelFields(code) {
+  const isValid = ([name, value]) => unitSchema.shape[name].safeParse(value).success;
+  return Object.fromEntries(Object.entries(getLabelFields(code)).filter(isValid));
 }
 
-/** Calls `onSubmit(getUnitFields)`. A field on which the labels differ keeps each label's own value. */
-function SharedFieldsSheet({ labels, onSubmit, onClose }) {
-  const commonFields = getCommonFields(labels);
-  const form = useSchemaForm(sharedFieldsSchema, getUnitFormValues(commonFields));
+async function resolveLabelScan(services, code) {
+  const { unit, failure } = await lookUpUnit(services, code);
+  if (unit) return { label: unit.serial, refusal: scanSessionText.alreadyRegistered };
 
-  function submitFields(sharedFields) {
-    const isOwnField = ([name]) => !(name in commonFields && name in sharedFields);
-    return onSubmit((label) => ({ ...sharedFields, ...Object.fromEntries(Object.entries(label).filter(isOwnField)) }));
-  }
-
-  return (
-    <FormSheet
-      title={scanSessionText.sharedFields}
-      message={scanSessionText.sharedFieldsHint}
-      form={form}
-      submitLabel={scanSessionText.registerUnits(labels.length)}
-      onSubmit={submitFields}
-      onClose={onClose}
-    >
-      <SharedUnitFields />
-    </FormSheet>
-  );
+  const fields = getValidLabelFields(code);
+  if (!fields.serial) return { label: getCodeLabel(code), refusal: scanSessionText.noSerial };
+  return { id: getCodeKey(fields.serial), label: fields.serial, fields, isUnchecked: failure === 'notCached' };
 }
 
 export function ScanRegistrationScreen() {
   const services = useServices();
+  const navigation = useNavigation();
   const session = useScanSession('register');
   const { registerUnit } = useUnitMutations();
   const openSelection = useSelectionOpener();
   const { sheet, openSheet } = useSheet();
   const { resultSheet, showResult } = useBulkResult();
 
-  async function resolveScan(code) {
-    const fields = getLabelFields(code);
-    const { unit } = await lookUpUnit(services, code);
-    if (unit) return { label: unit.serial, refusal: scanSessionText.alreadyRegistered };
-    if (!serialSchema.safeParse(fields.serial).success)
-      return { label: getCodeLabel(code), refusal: scanSessionText.noSerial };
-    return { id: getCodeKey(fields.serial), label: fields.serial, fields };
+  /** A scan is removed once its unit is registered, so that an interrupted run continues where it stopped. */
+  async function registerScannedUnit(unitFields) {
+    const removeScan = () => session.removeScans([{ id: getCodeKey(unitFields.serial) }]);
+    try {
+      const unit = await registerUnit(unitFields);
+      await removeScan();
+      return unit;
+    } catch (error) {
+      if (error.code === 'UNIT_ALREADY_REGISTERED') await removeScan();
+      throw error;
+    }
   }
 
-  /** Each scan is removed once its unit is registered, so that an interrupted run continues where it stopped. */
-  async function registerScannedUnits(getUnitFields) {
-    const scans = await session.loadScans();
-    const registeredUnits = [];
-    const result = await requestForEachUnit(
-      scans.map(({ fields }) => getUnitFields(fields)),
-      async (unitFields, index) => {
-        registeredUnits.push(await registerUnit(unitFields));
-        await session.removeScans([scans[index]]);
-        return registeredUnits.at(-1);
-      },
-    );
-    if (showResult(result)) openSelection(registeredUnits, router.replace);
+  function enterSharedFields() {
+    const unitsBySerial = new Map();
+
+    async function registerUnits(units, setRemainingCount) {
+      const remainingUnits = units.filter(({ serial }) => !unitsBySerial.has(serial));
+      const { refusals } = await requestForEachUnit(remainingUnits, async (unitFields, index) => {
+        setRemainingCount(remainingUnits.length - index);
+        unitsBySerial.set(unitFields.serial, await registerScannedUnit(unitFields));
+      });
+
+      const registeredUnits = [...unitsBySerial.values()];
+      const result = { succeededUnitIds: registeredUnits.map(({ id }) => id), refusals };
+      if (showResult(result) && navigation.isFocused()) openSelection(registeredUnits, router.replace);
+    }
+    openSheet(SharedFieldsSheet, { labels: session.scans.map(({ fields }) => fields), onSubmit: registerUnits });
   }
 
-  const enterSharedFields = () =>
-    openSheet(SharedFieldsSheet, { labels: session.scans.map(({ fields }) => fields), onSubmit: registerScannedUnits });
   return (
     <>
       <ContinuousScanner
         title={scanSessionText.modes.register}
         session={session}
-        resolveScan={resolveScan}
+        resolveScan={(code) => resolveLabelScan(services, code)}
         isPaused={sheet !== null || resultSheet !== null}
         finishButton={{ onPress: enterSharedFields }}
       />

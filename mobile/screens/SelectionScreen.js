@@ -1,5 +1,5 @@
 // The selected units, and the bulk actions on them.
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { BulkActionCard } from '../components/bulk/BulkActionCard.js';
 import { useBulkResult } from '../components/bulk/useBulkResult.js';
 import { GroupedList } from '../components/layout/GroupedList.js';
@@ -9,9 +9,17 @@ import { useSelectedUnits } from '../hooks/bulkActions.js';
 import { useSheet } from '../hooks/sheets.js';
 import { useTemplateItems } from '../hooks/templates.js';
 import { bulkActionText, selectionText } from '../locales/bulkActions.js';
+import { commonText } from '../locales/common.js';
+import { navigateBack } from '../utils/navigation.js';
+
+const EMPTY_STATE = {
+  icon: 'checkbox',
+  ...selectionText.empty,
+  action: { label: commonText.goBack, onPress: navigateBack },
+};
 
 export function SelectionScreen() {
-  const query = useSelectedUnits();
+  const query = useSelectedUnits(useLocalSearchParams().selectionId);
   const { data: templateItems } = useTemplateItems();
   const { sheet, openSheet } = useSheet();
   const { resultSheet, showResult } = useBulkResult();
@@ -28,8 +36,8 @@ export function SelectionScreen() {
             <BulkActionCard units={units} templateItems={templateItems} openSheet={openSheet} onResult={showResult} />
           )
         }
-        emptyState={{ icon: 'checkbox', ...selectionText.empty }}
-        renderItem={(unit) => <UnitRow unit={unit} onPress={() => router.push(`/units/${unit.id}`)} />}
+        emptyState={EMPTY_STATE}
+        renderItem={(unit) => <UnitRow unit={unit} onPress={() => router.navigate(`/units/${unit.id}`)} />}
       />
       {sheet}
       {resultSheet}

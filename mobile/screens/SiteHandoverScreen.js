@@ -6,6 +6,7 @@ import { AcceptanceSection } from '../components/acceptance/AcceptanceSection.js
 import { HandoverRun } from '../components/acceptance/HandoverRun.js';
 import { GroupedList } from '../components/layout/GroupedList.js';
 import { Screen } from '../components/layout/Screen.js';
+import { ScreenWakeLock } from '../components/layout/ScreenWakeLock.js';
 import { Badge } from '../components/ui/Badge.js';
 import { Card, CardActions } from '../components/ui/Card.js';
 import { ProgressBar } from '../components/ui/ProgressBar.js';
@@ -29,7 +30,7 @@ function ReadinessCard({ site, units }) {
     units.some(isAwaitingAcceptance) && {
       label: acceptanceText.sign,
       icon: 'pencil-outline',
-      onPress: () => router.push(`/sites/${site.id}/acceptance`),
+      onPress: () => router.navigate(`/sites/${site.id}/acceptance`),
     },
     {
       label: siteHandoverText.exportPackage,
@@ -46,8 +47,9 @@ function ReadinessCard({ site, units }) {
         <Text isSecondary>{label}</Text>
       </View>
       <ProgressBar fraction={readyCount / units.length} label={label} />
-      <HandoverRun units={units} />
+      <HandoverRun site={site} units={units} />
       <CardActions actions={actions} />
+      {packageExport.isRunning && <ScreenWakeLock />}
     </Card>
   );
 }
@@ -60,7 +62,7 @@ function ReadinessRow({ unit }) {
   );
   const path = unit.isReady ? `/units/${unit.id}/documents/${unit.handover.id}` : `/units/${unit.id}`;
   return (
-    <UnitRow unit={unit} detail={detail} onPress={() => router.push(path)}>
+    <UnitRow unit={unit} detail={detail} onPress={() => router.navigate(path)}>
       {unit.problem && <Badge tone="warning" label={READINESS_PROBLEM_NAMES[unit.problem]} />}
     </UnitRow>
   );

@@ -16,29 +16,29 @@ import { useSheet } from '../hooks/sheets.js';
 import { useTemplateItems, useTemplateMutations } from '../hooks/templates.js';
 import { checklistText, templateText } from '../locales/checklists.js';
 
-function TemplateItemRow({ item, stageItems }) {
-  const { reorderItems } = useTemplateMutations();
+function TemplateItemRow({ item, stageItems, reordering }) {
   const index = stageItems.indexOf(item);
 
-  const move = useTask((newIndex) => {
+  function moveItem(newIndex) {
     const itemIds = stageItems.map(({ id }) => id).filter((id) => id !== item.id);
     itemIds.splice(newIndex, 0, item.id);
-    return reorderItems(item.stage, itemIds);
-  });
+    reordering.run(itemIds);
+  }
 
+  // A second move would start from the old order, and undo the first.
   const control = (
     <View>
       <IconButton
         label={templateText.moveUp(item.text)}
         icon="chevron-up"
-        isDisabled={index === 0}
-        onPress={() => move.run(index - 1)}
+        isDisabled={reordering.isRunning || index === 0}
+        onPress={() => moveItem(index - 1)}
       />
       <IconButton
         label={templateText.moveDown(item.text)}
         icon="chevron-down"
-        isDisabled={index === stageItems.length - 1}
-        onPress={() => move.run(index + 1)}
+        isDisabled={reordering.isRunning || index === stageItems.length - 1}
+        onPress={() => moveItem(index + 1)}
       />
     </View>
   );
@@ -47,7 +47,7 @@ function TemplateItemRow({ item, stageItems }) {
       title={item.text}
       detail={templateText.requirements(item)}
       control={control}
-      onPress={() => router.push(`/templates/${item.id}`)}
+      onPress={() => router.navigate(`/templates/${item.id}`)}
     />
   );
 }
@@ -56,6 +56,8 @@ export function TemplateListScreen() {
   const [stage, setStage] = useState(FIRST_STAGE);
   const query = useTemplateItems();
   const { sheet, openSheet } = useSheet();
+  const { reorderItems } = useTemplateMutations();
+  const reordering = useTask((itemIds) => reorderItems(stage, itemIds));
 
   const listStageItems = (itemStage) => query.data?.filter((item) => item.stage === itemStage && !item.retiredAt);
   const getDetail = (itemStage) => templateText.itemCount(listStageItems(itemStage).length);
@@ -81,7 +83,11 @@ export function TemplateListScreen() {
       updatedAt={query.updatedAt}
       footer={
         stageItems && (
-          <Button label={templateText.add} icon="add" onPress={() => router.push(`/templates/new?stage=${stage}`)} />
+          <Button
+            label={templateText.add}
+            icon="add"
+            onPress={() => router.navigate(`/templates/new?stage=${stage}`)}
+          />
         )
       }
     >
@@ -89,7 +95,7 @@ export function TemplateListScreen() {
         query={{ ...query, data: stageItems }}
         header={header}
         emptyState={{ icon: 'list', ...checklistText.empty }}
-        renderItem={(item) => <TemplateItemRow item={item} stageItems={stageItems} />}
+        renderItem={(item) => <TemplateItemRow item={item} stageItems={stageItems} reordering={reordering} />}
       />
       {sheet}
     </Screen>

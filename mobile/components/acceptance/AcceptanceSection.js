@@ -6,7 +6,7 @@ import { formatDateTime, joinDetails } from '../../utils/formatting.js';
 import { Sheet } from '../feedback/Sheet.js';
 import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
-import { Signature } from './SignatureField.js';
+import { Signature } from './Signature.js';
 
 function describeAcceptance({ handovers, signedAt }) {
   return joinDetails(formatCount(handovers.length, 'unit'), formatDateTime(signedAt));
@@ -15,17 +15,17 @@ function describeAcceptance({ handovers, signedAt }) {
 function AcceptanceSheet({ acceptance, onClose }) {
   return (
     <Sheet title={acceptanceText.title} onClose={onClose}>
-      <Section>
-        <Row
-          title={describeAcceptance(acceptance)}
-          detail={acceptance.handovers.map(({ serial }) => serial).join(', ')}
-        />
-      </Section>
       <Section title={acceptance.managerName}>
         <Signature signature={acceptance.managerSignature} aria-label={acceptanceText.managerSignature} />
       </Section>
       <Section title={joinDetails(acceptance.clientName, acceptance.clientOrganisation)}>
         <Signature signature={acceptance.clientSignature} aria-label={acceptanceText.clientSignature} />
+      </Section>
+      <Section>
+        <Row
+          title={describeAcceptance(acceptance)}
+          detail={acceptance.handovers.map(({ serial }) => serial).join(', ')}
+        />
       </Section>
     </Sheet>
   );

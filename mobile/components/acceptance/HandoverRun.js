@@ -2,7 +2,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../contexts/UserContext.js';
 import { useHandoverGenerator } from '../../hooks/handovers.js';
-import { useTask } from '../../hooks/queries.js';
+import { fetchAllPages, useTask } from '../../hooks/queries.js';
 import { siteHandoverText } from '../../locales/acceptances.js';
 import { requestForEachUnit } from '../../services/sequentialRequests.js';
 import { useBulkResult } from '../bulk/useBulkResult.js';
@@ -28,36 +28,42 @@ function RunProgress({ doneCount, totalCount, onStop }) {
   );
 }
 
-export function HandoverRun({ units }) {
+export function HandoverRun({ site, units }) {
   const generateHandover = useHandoverGenerator();
-  const { refreshScreen } = useServices();
+  const { api, refreshScreen } = useServices();
   const { resultSheet, showResult } = useBulkResult();
-  const [doneCount, setDoneCount] = useState(0);
+  const [progress, setProgress] = useState(null);
   const abortController = useRef(null);
-  const neededUnits = units.filter(isHandoverNeeded);
+  const neededCount = units.filter(isHandoverNeeded).length;
 
   const stopRun = () => abortController.current?.abort();
   useEffect(() => stopRun, []);
 
-  function generateNextHandover(unit, index) {
-    setDoneCount(index);
-    return generateHandover(unit);
-  }
-
-  const generation = useTask(async (runUnits) => {
+  async function generateMissingHandovers() {
     abortController.current = new AbortController();
-    const result = await requestForEachUnit(runUnits, generateNextHandover, abortController.current.signal);
+    // `units` can be out of date after an interrupted run, and replacing a handover would void its acceptance.
+    const currentUnits = await fetchAllPages(api, `/sites/${site.id}/readiness`);
+    const neededUnits = currentUnits.filter(isHandoverNeeded);
+
+    function generateNextHandover(unit, index) {
+      setProgress({ doneCount: index, totalCount: neededUnits.length });
+      return generateHandover(unit);
+    }
+    const result = await requestForEachUnit(neededUnits, generateNextHandover, abortController.current.signal);
     await refreshScreen();
     showResult(result);
-  });
+  }
+  const generation = useTask(() => generateMissingHandovers().finally(() => setProgress(null)));
 
   return (
     <>
-      {generation.isRunning && (
-        <RunProgress doneCount={doneCount} totalCount={generation.argument.length} onStop={stopRun} />
-      )}
-      {!generation.isRunning && neededUnits.length > 0 && (
-        <Button label={siteHandoverText.generate(neededUnits.length)} onPress={() => generation.run(neededUnits)} />
+      {progress && <RunProgress {...progress} onStop={stopRun} />}
+      {!progress && neededCount > 0 && (
+        <Button
+          label={siteHandoverText.generate(neededCount)}
+          isLoading={generation.isRunning}
+          onPress={generation.run}
+        />
       )}
       {resultSheet}
     </>

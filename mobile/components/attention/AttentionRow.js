@@ -11,7 +11,7 @@ import { Row } from '../ui/Row.js';
 import { UnitRow } from '../units/UnitRow.js';
 
 function openUnitPath({ unit }, path = '') {
-  router.push(`/units/${unit.id}${path}`);
+  router.navigate(`/units/${unit.id}${path}`);
 }
 
 function DefectItem({ kind, item }) {
@@ -39,7 +39,7 @@ function DocumentItem({ kind, item }) {
 }
 
 function ShipmentItem({ item }) {
-  return <ShipmentRow shipment={item} onPress={() => router.push(`/shipments/${item.id}`)} />;
+  return <ShipmentRow shipment={item} onPress={() => router.navigate(`/shipments/${item.id}`)} />;
 }
 
 function ChecklistItem({ item }) {

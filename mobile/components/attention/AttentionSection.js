@@ -17,7 +17,7 @@ export function AttentionSection({ counts = [] }) {
               {...ATTENTION_STYLES[kind]}
               title={attentionText.kinds[kind]}
               value={attentionText.count(count)}
-              onPress={() => router.push(`/attention/${kind}`)}
+              onPress={() => router.navigate(`/attention/${kind}`)}
             />
           ),
       )}

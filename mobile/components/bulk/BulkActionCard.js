@@ -1,12 +1,11 @@
 // The actions that the user's role allows on the selected units, with advancing as the next step.
 import {
-  canFillChecklist,
   canMoveIntoStage,
   canRunBulkAction,
   getNextStage,
+  getPreviousStage,
   hasPermission,
   hasReachedStage,
-  isTickOnlyItem,
 } from '@cellhaul/domain';
 import { useCurrentUser } from '../../contexts/UserContext.js';
 import { useBulkMutations } from '../../hooks/bulkActions.js';
@@ -17,87 +16,114 @@ import { ReasonSheet } from '../forms/ReasonSheet.js';
 import { SiteSheet } from '../sites/SiteSheet.js';
 import { Button } from '../ui/Button.js';
 import { Card, CardActions } from '../ui/Card.js';
-import { AdvanceFormSheet } from '../units/AdvanceSheet.js';
-import { RevertFormSheet } from '../units/RevertSheet.js';
 import { EngineerSheet } from '../users/EngineerSheet.js';
 import { AttachDocumentSheet } from './AttachDocumentSheet.js';
 import { LabelSheet } from './LabelSheet.js';
 import { PlannedShipmentSheet } from './PlannedShipmentSheet.js';
-import { TickItemsSheet } from './TickItemsSheet.js';
+import { BulkAdvanceSheet, BulkRevertSheet, listUnitStages } from './StageStepSheets.js';
+import { listTickableItems, TickItemsSheet } from './TickItemsSheet.js';
+
+/** A picker closes before its request is sent, so the action's own button shows the progress. */
+function usePickerActions({ units, openSheet, onResult }) {
+  const user = useCurrentUser();
+  const { addToShipment, setSite, assignEngineer } = useBulkMutations();
+  const loading = useTask((shipment) => addToShipment(units, shipment.id).then(onResult));
+  const siteChange = useTask((site) => setSite(units, site?.id ?? null).then(onResult));
+  const assignment = useTask((engineer) => assignEngineer(units, engineer?.id ?? null).then(onResult));
+
+  function openEngineerSheet() {
+    const assignedIds = units.map(({ assignedEngineerId }) => assignedEngineerId);
+    openSheet(EngineerSheet, { assignedIds, getWarning: bulkActionText.reassignmentWarning, onSelect: assignment.run });
+  }
+
+  return [
+    canRunBulkAction(user, 'add-to-shipment') && {
+      label: bulkActionText.addToShipment,
+      icon: 'boat-outline',
+      isLoading: loading.isRunning,
+      onPress: () => openSheet(PlannedShipmentSheet, { units, onSelect: loading.run }),
+    },
+    canRunBulkAction(user, 'set-site') && {
+      label: unitText.setSite,
+      icon: 'location-outline',
+      isLoading: siteChange.isRunning,
+      onPress: () => openSheet(SiteSheet, { noneLabel: unitText.noSite, onSelect: siteChange.run }),
+    },
+    canRunBulkAction(user, 'assign-engineer') && {
+      label: assignmentText.title,
+      icon: 'person-add-outline',
+      isLoading: assignment.isRunning,
+      onPress: openEngineerSheet,
+    },
+  ];
+}
 
 export function BulkActionCard({ units, templateItems, openSheet, onResult }) {
   const user = useCurrentUser();
-  const mutations = useBulkMutations(units);
-  const stages = [...new Set(units.map(({ stage }) => stage))];
-  const tickableItems = templateItems.filter(
-    (item) =>
-      stages.includes(item.stage) && !item.retiredAt && isTickOnlyItem(item) && canFillChecklist(user, item.stage),
-  );
+  const mutations = useBulkMutations();
+  const pickerActions = usePickerActions({ units, openSheet, onResult });
+  const tickableItems = listTickableItems({ user, units, templateItems });
+  const advanceableUnits = units.filter(({ stage }) => canMoveIntoStage(user, getNextStage(stage)));
+  const revertibleUnits = units.filter(({ stage }) => getPreviousStage(stage));
+  const fromStages = listUnitStages(advanceableUnits);
 
-  // A form sheet stays open until `onSubmit` resolves and shows its own errors; a picker closes first.
-  const createSubmitHandler = (mutation) => async (value) => onResult(await mutation(value));
-  const pickerTask = useTask(({ mutation, record }) => createSubmitHandler(mutation)(record?.id ?? null));
-  const createSelectHandler = (mutation) => (record) => pickerTask.run({ mutation, record });
-  const createAction = (label, icon, Component, props) => ({ label, icon, onPress: () => openSheet(Component, props) });
+  function openAdvanceSheet() {
+    const onSubmit = (stageUnits, note) => mutations.advanceUnits(stageUnits, note).then(onResult);
+    openSheet(BulkAdvanceSheet, { units: advanceableUnits, openSheet, onSubmit });
+  }
 
+  function openRevertSheet() {
+    const onSubmit = (stageUnits, fields) => mutations.revertUnits(stageUnits, fields).then(onResult);
+    openSheet(BulkRevertSheet, { units: revertibleUnits, openSheet, onSubmit });
+  }
+
+  function openTickSheet() {
+    const onSubmit = (stageUnits, itemIds) => mutations.tickItems(stageUnits, itemIds).then(onResult);
+    openSheet(TickItemsSheet, { units, items: tickableItems, onSubmit });
+  }
+
+  function openDocumentSheet() {
+    openSheet(AttachDocumentSheet, { onSubmit: (upload) => mutations.attachDocument(units, upload).then(onResult) });
+  }
+
+  function openDirectDeliverySheet() {
+    openSheet(ReasonSheet, {
+      title: bulkActionText.deliverDirect,
+      message: bulkActionText.deliverDirectExplanation,
+      submitLabel: bulkActionText.confirmDeliverDirect,
+      onSubmit: (reason) => mutations.deliverDirect(units, reason).then(onResult),
+    });
+  }
+
+  function openArchiveSheet() {
+    openSheet(ReasonSheet, {
+      title: bulkActionText.archive,
+      message: bulkActionText.archiveExplanation,
+      submitLabel: bulkActionText.confirmArchive(units.length),
+      submitTone: 'danger',
+      onSubmit: (reason) => mutations.archiveUnits(units, reason).then(onResult),
+    });
+  }
+
+  const canPrint = hasPermission(user, 'registerUnits');
+  const canDeliver =
+    canRunBulkAction(user, 'deliver-direct') && units.some((unit) => !hasReachedStage(unit, 'Dispatched'));
+  const canRevert = canRunBulkAction(user, 'revert') && revertibleUnits.length > 0;
+  const canArchive = canRunBulkAction(user, 'archive');
   const actions = [
-    tickableItems.length > 0 &&
-      createAction(bulkActionText.tickItems, 'checkbox-outline', TickItemsSheet, {
-        items: tickableItems,
-        unitCount: units.length,
-        onSubmit: createSubmitHandler(mutations.tickItems),
-      }),
-    canRunBulkAction(user, 'add-to-shipment') &&
-      createAction(bulkActionText.addToShipment, 'boat-outline', PlannedShipmentSheet, {
-        units,
-        onSelect: createSelectHandler(mutations.addToShipment),
-      }),
-    canRunBulkAction(user, 'set-site') &&
-      createAction(unitText.setSite, 'location-outline', SiteSheet, {
-        noneLabel: unitText.noSite,
-        onSelect: createSelectHandler(mutations.setSite),
-      }),
-    canRunBulkAction(user, 'assign-engineer') &&
-      createAction(assignmentText.title, 'person-add-outline', EngineerSheet, {
-        onSelect: createSelectHandler(mutations.assignEngineer),
-      }),
-    createAction(bulkActionText.attachDocument, 'cloud-upload-outline', AttachDocumentSheet, {
-      onSubmit: createSubmitHandler(mutations.attachDocument),
-    }),
-    hasPermission(user, 'registerUnits') && createAction(labelText.print, 'print-outline', LabelSheet, { units }),
-    canRunBulkAction(user, 'deliver-direct') &&
-      units.some((unit) => !hasReachedStage(unit, 'Dispatched')) &&
-      createAction(bulkActionText.deliverDirect, 'navigate-outline', ReasonSheet, {
-        title: bulkActionText.deliverDirect,
-        message: bulkActionText.deliverDirectExplanation,
-        submitLabel: bulkActionText.confirmDeliverDirect,
-        onSubmit: createSubmitHandler(mutations.deliverDirect),
-      }),
-    canRunBulkAction(user, 'revert') &&
-      createAction(stageText.confirmRevert, 'arrow-undo-outline', RevertFormSheet, {
-        title: bulkActionText.revert,
-        onSubmit: createSubmitHandler(mutations.revertUnits),
-      }),
-    canRunBulkAction(user, 'archive') &&
-      createAction(bulkActionText.archive, 'archive-outline', ReasonSheet, {
-        title: bulkActionText.archive,
-        message: bulkActionText.archiveExplanation,
-        submitLabel: bulkActionText.confirmArchive(units.length),
-        submitTone: 'danger',
-        onSubmit: createSubmitHandler(mutations.archiveUnits),
-      }),
+    tickableItems.length > 0 && { label: bulkActionText.tickItems, icon: 'checkbox-outline', onPress: openTickSheet },
+    ...pickerActions,
+    { label: bulkActionText.attachDocument, icon: 'cloud-upload-outline', onPress: openDocumentSheet },
+    canPrint && { label: labelText.print, icon: 'print-outline', onPress: () => openSheet(LabelSheet, { units }) },
+    canDeliver && { label: bulkActionText.deliverDirect, icon: 'navigate-outline', onPress: openDirectDeliverySheet },
+    canRevert && { label: stageText.confirmRevert, icon: 'arrow-undo-outline', onPress: openRevertSheet },
+    canArchive && { label: bulkActionText.archive, icon: 'archive-outline', onPress: openArchiveSheet },
   ];
 
-  const advanceAction = createAction(bulkActionText.advance(stages), undefined, AdvanceFormSheet, {
-    title: bulkActionText.advance(stages),
-    message: bulkActionText.advanceExplanation,
-    submitLabel: bulkActionText.confirmAdvance(units.length),
-    onSubmit: createSubmitHandler(mutations.advanceUnits),
-  });
-
+  const advanceLabel = fromStages.length === 1 ? stageText.advance(fromStages[0]) : bulkActionText.advance;
   return (
     <Card>
-      {stages.some((stage) => canMoveIntoStage(user, getNextStage(stage))) && <Button {...advanceAction} />}
+      {fromStages.length > 0 && <Button label={advanceLabel} onPress={openAdvanceSheet} />}
       <CardActions actions={actions} actionWidth={90} />
     </Card>
   );

@@ -1,6 +1,6 @@
 // Selects the units whose serials the user pastes, and names the serials that match none.
 import { codeListSchema, createFieldError } from '@cellhaul/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useCodeResolver } from '../../hooks/bulkActions.js';
 import { useSchemaForm } from '../../hooks/forms.js';
@@ -21,6 +21,9 @@ export function PasteSerialsSheet({ onSelect, onClose }) {
   const form = useSchemaForm(formSchema, { codes: '' });
   const resolveCodes = useCodeResolver();
   const [foundUnits, setFoundUnits] = useState([]);
+
+  // The found units belong to the text that was submitted.
+  useEffect(() => form.watch(() => setFoundUnits([])).unsubscribe, [form]);
 
   async function findUnits({ codes }) {
     const { units, notFoundCodes, notAssignedCodes } = await resolveCodes(codes);

@@ -1,26 +1,49 @@
-// Picks the checklist items to tick for many units, among those of their stages that need no photo or reading.
-import { STAGE_NAMES } from '@cellhaul/domain';
+// Ticks checklist items that need no photo or reading, for the selected units that have reached the items' stage.
+import {
+  canFillChecklist,
+  hasLeftStage,
+  hasReachedStage,
+  isTickOnlyItem,
+  SHIPMENT_SOURCE_STAGES,
+  STAGE_NAMES,
+} from '@cellhaul/domain';
 import { useState } from 'react';
 import { useTask } from '../../hooks/queries.js';
 import { bulkActionText } from '../../locales/bulkActions.js';
-import { groupItems, toggleItem } from '../../utils/collections.js';
+import { toggleItem } from '../../utils/collections.js';
 import { Sheet } from '../feedback/Sheet.js';
 import { Button } from '../ui/Button.js';
+import { Chip, ChipRow } from '../ui/Chip.js';
 import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 
-export function TickItemsSheet({ items, unitCount, onSubmit, onClose }) {
-  const [selectedIds, setSelectedIds] = useState([]);
+/** A shipment moves its units past open items, so those of an earlier stage can still need ticking. */
+function canHaveOpenItems(unit, stage) {
+  return unit.stage === stage || (SHIPMENT_SOURCE_STAGES.includes(stage) && hasLeftStage(unit, stage));
+}
+
+export function listTickableItems({ user, units, templateItems }) {
+  return templateItems
+    .filter((item) => !item.retiredAt && isTickOnlyItem(item) && canFillChecklist(user, item.stage))
+    .filter((item) => units.some((unit) => canHaveOpenItems(unit, item.stage)));
+}
+
+export function TickItemsSheet({ units, items, onSubmit, onClose }) {
+  const stages = [...new Set(items.map(({ stage }) => stage))];
+  const firstCurrentStage = stages.find((stage) => units.some((unit) => unit.stage === stage));
+  const [{ stage, itemIds }, setSelection] = useState({ stage: firstCurrentStage ?? stages[0], itemIds: [] });
+  const stageUnits = units.filter((unit) => hasReachedStage(unit, stage));
+
   const ticking = useTask(async () => {
-    await onSubmit(selectedIds);
+    await onSubmit(stageUnits, itemIds);
     onClose();
   });
 
   const footer = (
     <Button
-      label={bulkActionText.confirmTicks(unitCount)}
-      isDisabled={selectedIds.length === 0}
+      label={bulkActionText.confirmTicks(stageUnits.length)}
+      isDisabled={itemIds.length === 0}
       isLoading={ticking.isRunning}
       onPress={ticking.run}
     />
@@ -28,19 +51,29 @@ export function TickItemsSheet({ items, unitCount, onSubmit, onClose }) {
   return (
     <Sheet title={bulkActionText.tickItems} footer={footer} onClose={onClose}>
       <Text isSecondary>{bulkActionText.tickExplanation}</Text>
-      {groupItems(items, ({ stage }) => stage).map(([stage, stageItems]) => (
-        <Section key={stage} title={STAGE_NAMES[stage]}>
-          {stageItems.map(({ id, text }) => (
+      <ChipRow>
+        {stages.map((chipStage) => (
+          <Chip
+            key={chipStage}
+            label={STAGE_NAMES[chipStage]}
+            isSelected={chipStage === stage}
+            onPress={() => setSelection({ stage: chipStage, itemIds: [] })}
+          />
+        ))}
+      </ChipRow>
+      <Section>
+        {items
+          .filter((item) => item.stage === stage)
+          .map(({ id, text }) => (
             <Row
               key={id}
               role="checkbox"
-              isChecked={selectedIds.includes(id)}
+              isChecked={itemIds.includes(id)}
               title={text}
-              onPress={() => setSelectedIds((ids) => toggleItem(ids, id))}
+              onPress={() => setSelection({ stage, itemIds: toggleItem(itemIds, id) })}
             />
           ))}
-        </Section>
-      ))}
+      </Section>
     </Sheet>
   );
 }

@@ -22,7 +22,7 @@ function RefusalRow({ refusal: { unitId, serial, code, message } }) {
       title={serial ?? unitText.title}
       titleVariant="code"
       detail={message}
-      onPress={unitId && (() => router.push(path))}
+      onPress={unitId && (() => router.navigate(path))}
     />
   );
 }

@@ -2,11 +2,17 @@
 import { MAX_UNITS_PER_REQUEST } from '@cellhaul/domain';
 import { useState } from 'react';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
+import { useBackButton } from '../../hooks/backButton.js';
 import { useSelectionOpener } from '../../hooks/bulkActions.js';
 import { useTask } from '../../hooks/queries.js';
 import { useAllUnitsFetcher } from '../../hooks/units.js';
 import { selectionText } from '../../locales/bulkActions.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
+
+function SelectionFooter({ buttons, onBack }) {
+  useBackButton(onBack);
+  return <ButtonRow buttons={buttons} />;
+}
 
 /** `query` is the list's query for `filters`. The selection is kept when the filters change. */
 export function useListSelection({ query, filters }) {
@@ -15,24 +21,28 @@ export function useListSelection({ query, filters }) {
   const openSelection = useSelectionOpener();
   const { showWarning } = useFeedback();
   const isSelected = (unit) => selectedUnits.some(({ id }) => id === unit.id);
+  const stopSelecting = () => setSelectedUnits(null);
 
   function toggleUnit(unit) {
     setSelectedUnits(isSelected(unit) ? selectedUnits.filter(({ id }) => id !== unit.id) : [...selectedUnits, unit]);
   }
 
   const selectingAll = useTask(async () => {
-    const units = query.loadNextPage ? await fetchAllUnits(filters, MAX_UNITS_PER_REQUEST + 1) : query.data;
-    if (units.length > MAX_UNITS_PER_REQUEST) showWarning(selectionText.tooManyUnits(MAX_UNITS_PER_REQUEST));
-    else setSelectedUnits(units);
+    const listedUnits = query.loadNextPage ? await fetchAllUnits(filters, MAX_UNITS_PER_REQUEST + 1) : query.data;
+    const units = [...new Map([...selectedUnits, ...listedUnits].map((unit) => [unit.id, unit])).values()];
+    if (units.length > MAX_UNITS_PER_REQUEST) return showWarning(selectionText.tooManyUnits(MAX_UNITS_PER_REQUEST));
+    // The user can have stopped selecting meanwhile.
+    setSelectedUnits((currentUnits) => currentUnits && units);
   });
 
   function finishSelecting() {
     openSelection(selectedUnits);
-    setSelectedUnits(null);
+    stopSelecting();
   }
 
   const footer = selectedUnits && (
-    <ButtonRow
+    <SelectionFooter
+      onBack={stopSelecting}
       buttons={[
         {
           label: selectionText.selectAll,
@@ -54,7 +64,7 @@ export function useListSelection({ query, filters }) {
     isSelecting: selectedUnits !== null,
     footer,
     startSelecting: () => setSelectedUnits([]),
-    stopSelecting: () => setSelectedUnits(null),
+    stopSelecting,
     getRowProps: (unit) => ({ role: 'checkbox', isChecked: isSelected(unit), onPress: () => toggleUnit(unit) }),
   };
 }

@@ -5,6 +5,7 @@ import { usePermission } from '../../contexts/UserContext.js';
 import { useDefectMutations } from '../../hooks/defects.js';
 import { useSchemaForm } from '../../hooks/forms.js';
 import { useTask } from '../../hooks/queries.js';
+import { useQueuedActions } from '../../hooks/queue.js';
 import { useSheet } from '../../hooks/sheets.js';
 import { defectText } from '../../locales/defects.js';
 import { FormSheet } from '../forms/FormSheet.js';
@@ -36,20 +37,31 @@ function ResolutionSheet({ unit, defect, onClose }) {
   );
 }
 
+function isQueuedStatusChange({ id, kind, payload }, defect) {
+  return id === defect.id || (kind === 'resolveDefect' && payload.defectId === defect.id);
+}
+
 export function DefectActions({ unit, defect }) {
   const { sheet, openSheet } = useSheet();
   const { closeDefect, reopenDefect } = useDefectMutations(unit);
-  const { showSuccess } = useFeedback();
+  const { askConfirmation, showSuccess } = useFeedback();
+  // Closing and reopening are not queued, so they would overtake a queued report or resolution.
+  const isUnsynced = useQueuedActions((action) => isQueuedStatusChange(action, defect)).length > 0;
   const canDecide = usePermission('closeDefects');
   const canResolve = canChangeDefectStatus(defect, 'Resolved');
   const closing = useTask(() => closeDefect(defect).then(() => showSuccess(defectText.closed)));
-  const reopening = useTask(() => reopenDefect(defect).then(() => showSuccess(defectText.reopened)));
+  const reopening = useTask(async () => {
+    if (!(await askConfirmation(defectText.reopenQuestion))) return;
+    await reopenDefect(defect);
+    showSuccess(defectText.reopened);
+  });
 
   const buttons = [
     canDecide &&
       canChangeDefectStatus(defect, 'Open') && {
         label: defectText.reopen,
         tone: 'neutral',
+        isDisabled: isUnsynced,
         isLoading: reopening.isRunning,
         onPress: reopening.run,
       },
@@ -57,6 +69,7 @@ export function DefectActions({ unit, defect }) {
       canChangeDefectStatus(defect, 'Closed') && {
         label: defectText.close,
         tone: canResolve ? 'neutral' : undefined,
+        isDisabled: isUnsynced,
         isLoading: closing.isRunning,
         onPress: closing.run,
       },

@@ -35,7 +35,7 @@ export function DefectSection({ unit }) {
           tone={isBlockingAdvance(defect) ? 'danger' : 'neutral'}
           title={defect.description}
           detail={joinDetails(defect.reportedByName, formatDateTime(defect.reportedAt))}
-          onPress={() => router.push(`/units/${unit.id}/defects/${defect.id}`)}
+          onPress={() => router.navigate(`/units/${unit.id}/defects/${defect.id}`)}
         >
           <DefectBadges defect={defect} />
         </Row>

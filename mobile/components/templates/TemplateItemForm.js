@@ -21,7 +21,7 @@ const formSchema = z
   ])
   .transform(({ hasMeasurement, measurement = null, ...fields }) => ({ ...fields, measurement }));
 
-export function TemplateItemForm({ item, children, ...screenProps }) {
+export function TemplateItemForm({ item, onSubmit, children, ...screenProps }) {
   const form = useSchemaForm(formSchema, {
     text: item?.text ?? '',
     photoRequired: item?.photoRequired ?? false,
@@ -38,8 +38,14 @@ export function TemplateItemForm({ item, children, ...screenProps }) {
     name: ['photoRequired', 'hasMeasurement'],
   });
 
+  /** Switching the reading on or off changes `measurement` without editing it. */
+  function submitItem(fields, changes) {
+    const isSwitched = form.getFieldState('hasMeasurement').isDirty;
+    return onSubmit(fields, isSwitched ? { ...changes, measurement: fields.measurement } : changes);
+  }
+
   return (
-    <FormScreen form={form} {...screenProps}>
+    <FormScreen form={form} onSubmit={submitItem} {...screenProps}>
       <TextField name="text" label={templateText.text} multiline />
       <CheckboxField name="photoRequired" label={templateText.photoRequired} />
       {!photoRequired && (
