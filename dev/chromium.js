@@ -1,6 +1,5 @@
 // Launches the Chromium that is installed on this computer.
 import { CommandError } from '@cellhaul/server/scripts/command.js';
-import { chromium } from 'playwright-core';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
@@ -29,5 +28,7 @@ export function getChromiumPath() {
 
 /** Returns a headless Playwright browser. `launchOptions` are passed to `chromium.launch`. */
 export async function launchChromium(launchOptions) {
+  // Playwright is slow to load, and most starts of the development server never use it.
+  const { chromium } = await import('playwright-core');
   return chromium.launch({ executablePath: getChromiumPath(), ...launchOptions });
 }

@@ -1,11 +1,12 @@
 // Calls the API's route handlers in one transaction and at a simulated time, with their permissions and input schemas.
 import { hasPermission } from '@cellhaul/domain';
 import { parseFields } from '@cellhaul/server/http/input.js';
+import { getRouteName } from '@cellhaul/server/http/router.js';
 import { routes } from '@cellhaul/server/routes.js';
 import { addSeconds } from 'date-fns';
 import { setDatabaseTime } from './databaseClock.js';
 
-const routesByName = new Map(routes.map((route) => [`${route.method.toUpperCase()} ${route.path}`, route]));
+const routesByName = new Map(routes.map((route) => [getRouteName(route), route]));
 const nullMailer = { sendMail: async () => {} };
 
 /** `users` maps each key of DEMO_USERS, a `login`, to its user record. */
@@ -19,10 +20,10 @@ export function createDemoApi({ transaction, mediaStore, users, getRandomNumber 
     meanIntervalSeconds = minutesPerCall * 60;
   }
 
-  /** Calls `service(transaction, { user, at }, mediaStore)`. */
+  /** Calls `service(transaction, { user, at })`. */
   async function callService(login, service) {
     await setDatabaseTime(transaction, currentTime);
-    const result = await service(transaction, { user: users[login], at: currentTime.toISOString() }, mediaStore);
+    const result = await service(transaction, { user: users[login], at: currentTime.toISOString() });
     currentTime = addSeconds(currentTime, getRandomNumber(meanIntervalSeconds * 0.6, meanIntervalSeconds * 1.4));
     return result;
   }
@@ -37,5 +38,14 @@ export function createDemoApi({ transaction, mediaStore, users, getRandomNumber 
     });
   }
 
-  return { setTime, getTime: () => currentTime, callService, callRoute };
+  async function callBulkAction(login, actionName, { units, ...fields }) {
+    const unitIds = units.map(({ id }) => id);
+    // A multipart request carries the list as JSON text.
+    const body = { ...fields, unitIds: fields.file ? JSON.stringify(unitIds) : unitIds };
+    const result = await callRoute(login, `POST /bulk-actions/${actionName}`, body);
+    if (result.refusals.length > 0) throw new Error(`${actionName} refused units: ${JSON.stringify(result.refusals)}`);
+    return result;
+  }
+
+  return { setTime, getTime: () => currentTime, callService, callRoute, callBulkAction };
 }

@@ -67,14 +67,22 @@ export async function completeItems(demo, { login, unit, itemKeys }) {
   }
 }
 
-export function advanceUnit(demo, { login, unit, stage, note }) {
-  return demo.callRoute(login, 'POST /units/:unitId/advance', { unitId: unit.id, fromStage: stage, note });
+/** Completes the checklist of `stage` for all of `units`. The items that need only a tick take one bulk action. */
+export async function completeChecklists(demo, { login, units, stage }) {
+  const itemKeys = listItemKeys(demo, stage).filter((itemKey) => itemKey in EVIDENCE_BY_ITEM_KEY);
+  for (const unit of units) await completeItems(demo, { login, unit, itemKeys });
+
+  const tickOnlyKeys = listItemKeys(demo, stage).filter((itemKey) => !itemKeys.includes(itemKey));
+  const itemIds = tickOnlyKeys.map((itemKey) => getItemId(demo, itemKey));
+  await demo.callBulkAction(login, 'tick-items', { units, itemIds });
 }
 
-/** Completes the checklist of `stage` for each of `units`, and advances them. */
+export function advanceUnits(demo, { login, units, stage, note }) {
+  const fromStageByUnitId = Object.fromEntries(units.map(({ id }) => [id, stage]));
+  return demo.callBulkAction(login, 'advance', { units, fromStageByUnitId, note });
+}
+
 export async function completeStage(demo, { login, units, stage, note }) {
-  for (const unit of units) {
-    await completeItems(demo, { login, unit, itemKeys: listItemKeys(demo, stage) });
-    await advanceUnit(demo, { login, unit, stage, note });
-  }
+  await completeChecklists(demo, { login, units, stage });
+  await advanceUnits(demo, { login, units, stage, note });
 }

@@ -1,5 +1,4 @@
 // Creates and uploads the demo documents, each a one-page PDF.
-import { attachDocument } from '@cellhaul/server/documents/service.js';
 import { inspectPdf } from '@cellhaul/server/files/inspection.js';
 import { format } from 'date-fns';
 import { grayscale, PageSizes, PDFDocument, rgb, StandardFonts } from 'pdf-lib';
@@ -83,9 +82,8 @@ export async function uploadTransportSummary(demo, units) {
     testNames: TRANSPORT_TESTS,
     issueTime: demo.getTime(),
   });
-  return demo.callService('warehouse', (transaction, caller, mediaStore) =>
-    attachDocument(transaction, { ...caller, units, type: 'Compliance', file }, mediaStore),
-  );
+  const { documentId } = await demo.callBulkAction('warehouse', 'attach-document', { units, type: 'Compliance', file });
+  return { id: documentId };
 }
 
 export function verifyDocument(demo, document) {

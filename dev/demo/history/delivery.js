@@ -1,12 +1,11 @@
 // The steps of a batch's delivery by road: from the warehouse after a voyage, and otherwise direct from the factory.
-import { getStageRange } from '@cellhaul/domain';
-import { advanceUnit, completeStage, listItemKeys, updateEntry } from '../checklists.js';
+import { completeStage } from '../checklists.js';
 import { DOMESTIC_FACTORY, WAREHOUSE } from '../locations.js';
 import { addCheckpoint, createShipment, deliverShipment } from './shipments.js';
 
 const ARRIVAL_DAY_INDEX = 43;
 const DIRECT_ARRIVAL_DAY_INDEX = 8;
-const DIRECT_DELIVERY_REASON = 'Delivered direct by road';
+const DIRECT_DELIVERY_REASON = 'By road from the factory to site';
 
 export function getArrivalDayIndex(batch) {
   return batch.voyage ? ARRIVAL_DAY_INDEX : DIRECT_ARRIVAL_DAY_INDEX;
@@ -21,17 +20,6 @@ function createDelivery(demo, batch, reference) {
   return createShipment(demo, { batch, reference, ...route, etaDayIndex: getArrivalDayIndex(batch) });
 }
 
-async function dispatchFromFactory(demo, unit) {
-  const login = 'warehouse';
-  await advanceUnit(demo, { login, unit, stage: 'Packed', note: DIRECT_DELIVERY_REASON });
-  for (const stage of getStageRange('InTransit', 'WarehouseStored')) {
-    for (const itemKey of listItemKeys(demo, stage)) {
-      await updateEntry(demo, { login, unit, itemKey, notApplicableReason: DIRECT_DELIVERY_REASON });
-    }
-    await advanceUnit(demo, { login, unit, stage });
-  }
-}
-
 export function planDeliverySteps(demo, batch) {
   if (!batch.delivery) return [];
   const { units, site } = batch;
@@ -39,15 +27,13 @@ export function planDeliverySteps(demo, batch) {
 
   async function bookDelivery() {
     await createDelivery(demo, batch, reference);
-    const engineerId = demo.users[engineer].id;
-    for (const unit of units.slice(0, assignedUnitCount)) {
-      await demo.callRoute('operations', 'PUT /units/:unitId/assignment', { unitId: unit.id, engineerId });
-    }
+    const assignment = { units: units.slice(0, assignedUnitCount), engineerId: demo.users[engineer].id };
+    await demo.callBulkAction('operations', 'assign-engineer', assignment);
   }
 
   async function dispatchUnits() {
     if (batch.voyage) await completeStage(demo, { login: 'warehouse', units, stage: 'WarehouseStored' });
-    else for (const unit of units) await dispatchFromFactory(demo, unit);
+    else await demo.callBulkAction('warehouse', 'deliver-direct', { units, reason: DIRECT_DELIVERY_REASON });
   }
 
   function recordDeparture() {

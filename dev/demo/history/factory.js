@@ -1,5 +1,5 @@
 // The steps of a batch at the factory: registration, documents and packing.
-import { advanceUnit, completeItems, listItemKeys } from '../checklists.js';
+import { advanceUnits, completeChecklists, completeItems, listItemKeys } from '../checklists.js';
 import { uploadCertificate, uploadTransportSummary, verifyDocument } from '../documents.js';
 import { ACCEPTANCE_RECORDS, EXAMPLE_RECORDS } from '../names.js';
 
@@ -17,21 +17,20 @@ export function planFactorySteps(demo, { units, siteId }) {
     for (const unit of units) {
       const certificate = await uploadCertificate(demo, unit);
       if (unit.serial !== ACCEPTANCE_RECORDS.pendingCertificateSerial) documentsToVerify.push(certificate);
-      await completeItems(demo, { login, unit, itemKeys: listItemKeys(demo, 'FactoryRegistered') });
     }
+    await completeChecklists(demo, { login, units, stage: 'FactoryRegistered' });
   }
 
   async function packUnits() {
     for (const document of documentsToVerify) await verifyDocument(demo, document);
-    for (const unit of units) await advanceUnit(demo, { login, unit, stage: 'FactoryRegistered' });
+    await advanceUnits(demo, { login, units, stage: 'FactoryRegistered' });
   }
 
   async function checkPacking() {
-    const allItemKeys = listItemKeys(demo, 'Packed');
-    for (const unit of units) {
-      const itemKeys = unit.serial === EXAMPLE_RECORDS.openItemSerial ? allItemKeys.slice(0, -1) : allItemKeys;
-      await completeItems(demo, { login, unit, itemKeys });
-    }
+    const openUnit = units.find(({ serial }) => serial === EXAMPLE_RECORDS.openItemSerial);
+    await completeChecklists(demo, { login, units: units.filter((unit) => unit !== openUnit), stage: 'Packed' });
+    const itemKeys = listItemKeys(demo, 'Packed').slice(0, -1);
+    if (openUnit) await completeItems(demo, { login, unit: openUnit, itemKeys });
   }
 
   return [registerUnits, inspectUnits, packUnits, checkPacking].map((run, dayIndex) => ({ dayIndex, run }));

@@ -1,6 +1,6 @@
 // The steps of a batch on site. Each unit starts one day after the previous one, and takes four days for a stage.
 import { FINAL_STAGE, getStageRange } from '@cellhaul/domain';
-import { advanceUnit, completeItems, listItemKeys } from '../checklists.js';
+import { advanceUnits, completeItems, listItemKeys } from '../checklists.js';
 import { uploadInspectionReport, verifyDocument } from '../documents.js';
 import { getArrivalDayIndex } from './delivery.js';
 import { findIncident } from './incidents.js';
@@ -32,7 +32,7 @@ function listDailyActions(demo, { login, unit, stage, isCurrentStage }) {
 
   function leaveStage() {
     const release = { login: 'manager', note: 'Site acceptance test passed. Released for operation.' };
-    return advanceUnit(demo, { unit, stage, ...(isCommissioning ? release : { login }) });
+    return advanceUnits(demo, { units: [unit], stage, ...(isCommissioning ? release : { login }) });
   }
 
   return isCurrentStage ? [startChecklist, runIncident] : [startChecklist, runIncident, finishChecklist, leaveStage];

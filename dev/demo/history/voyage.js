@@ -1,5 +1,5 @@
 // The steps of a batch's voyage from the factory, through the port, to the warehouse.
-import { completeItems, completeStage, listItemKeys } from '../checklists.js';
+import { completeChecklists, completeStage } from '../checklists.js';
 import { OVERSEAS_FACTORY, PORT, VOYAGE_CHECKPOINTS, WAREHOUSE } from '../locations.js';
 import { addCheckpoint, createShipment, deliverShipment } from './shipments.js';
 
@@ -18,8 +18,7 @@ export function planVoyageSteps(demo, batch) {
   }
 
   async function recordPortArrival() {
-    const itemKeys = listItemKeys(demo, 'InTransit');
-    for (const unit of units) await completeItems(demo, { login: 'operations', unit, itemKeys });
+    await completeChecklists(demo, { login: 'operations', units, stage: 'InTransit' });
     await addCheckpoint(demo, { reference, ...PORT, status: 'AtPort', note: 'Discharged to the dangerous goods yard' });
   }
 

@@ -1,0 +1,64 @@
+// Tests that the release bundles of the phone app compile, and hold nothing that exists only for development.
+import { readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { DEMO_USERS } from '../dev/demo/names.js';
+import { MOBILE_PROJECT_DIRECTORY } from '../dev/expoCli.js';
+import { exportProject } from './support/expoExport.js';
+
+const API_URL = 'https://bundle-test.example.com';
+const TEST_LOGIN_DOMAIN = DEMO_USERS.admin.email.split('@')[1];
+// The Hermes compiler is not published for Linux on Arm.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
+let exportDirectory;
+
+beforeAll(async () => {
+  const formatArguments = ['--source-maps', '--no-minify', ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode'])];
+  exportDirectory = await exportProject({
+    projectDirectory: MOBILE_PROJECT_DIRECTORY,
+    apiUrl: API_URL,
+    exportArguments: ['--platform', 'ios', '--platform', 'android', ...formatArguments],
+  });
+  return () => rm(exportDirectory, { recursive: true });
+});
+
+function readExportedFile(relativePath) {
+  return readFile(path.join(exportDirectory, relativePath));
+}
+
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  let bundleBytes;
+  let sourcePaths;
+
+  beforeAll(async () => {
+    const bundlePath = JSON.parse(await readExportedFile('metadata.json')).fileMetadata[platform].bundle;
+    bundleBytes = await readExportedFile(bundlePath);
+    sourcePaths = JSON.parse(await readExportedFile(`${bundlePath}.map`)).sources;
+  });
+
+  test('includes the production entry, the routes, the native adapters and the domain rules', () => {
+    const expectedPaths = [
+      '/mobile/index.js',
+      '/mobile/app/_layout.js',
+      '/mobile/adapters/camera.js',
+      '/domain/stages.js',
+    ];
+
+    expect(sourcePaths).toEqual(expect.arrayContaining(expectedPaths));
+  });
+
+  test('includes no module of dev/, the server, the tests or react-native-web', () => {
+    const forbiddenPath = /^\/(dev|e2e|server|mobile\/__tests__)\/|\/node_modules\/react-native-web\//;
+
+    expect(sourcePaths.filter((sourcePath) => forbiddenPath.test(sourcePath))).toEqual([]);
+  });
+
+  test.each([TEST_LOGIN_DOMAIN, '/dev/pdf'])('does not contain the text %s', (text) => {
+    expect(bundleBytes.includes(text)).toBe(false);
+  });
+
+  test('contains EXPO_PUBLIC_API_URL', () => {
+    expect(bundleBytes.includes(API_URL)).toBe(true);
+  });
+});
