@@ -35,6 +35,16 @@ export function parseFields(schema, value) {
   throw createFieldError(fields);
 }
 
+/** React Native percent-encodes a file name. Other clients do not, so a name such as "100%.pdf" is kept as it is. */
+function decodeFileName(name) {
+  try {
+    return decodeURIComponent(name);
+  } catch (error) {
+    if (error instanceof URIError) return name;
+    throw error;
+  }
+}
+
 async function readUploadedFile(request, response) {
   try {
     await readMultipartBody(request, response);
@@ -44,7 +54,7 @@ async function readUploadedFile(request, response) {
     throw new ApiError('MALFORMED_REQUEST', { message: `The upload could not be read: ${error.message}` });
   }
   if (!request.file) throw createFieldError({ file: 'Attach a file' });
-  return { name: request.file.originalname, bytes: request.file.buffer };
+  return { name: decodeFileName(request.file.originalname), bytes: request.file.buffer };
 }
 
 /** Returns the path parameters, query fields and body fields of `request` as one object, with `file` for an upload. */
