@@ -101,7 +101,7 @@ export function useListQuery({ url, filters = {}, filterOffline }) {
 }
 
 /** For a query whose key starts with 'file'. Its result is neither stored nor refetched. */
-export const FILE_QUERY_OPTIONS = {
+const FILE_QUERY_OPTIONS = {
   networkMode: 'always',
   staleTime: Infinity,
   gcTime: 0,

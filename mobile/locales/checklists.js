@@ -12,7 +12,6 @@ function describeLimits({ minimum, maximum, unitSymbol }) {
 export const checklistText = {
   title: 'Checklist',
   sectionTitle: 'Checklists',
-  chooseStage: 'Show another stage',
   progress: (completeCount, itemCount) => `${completeCount} of ${itemCount} done`,
   openItems: (count) => formatCount(count, 'open item'),
   empty: { title: 'Nothing to check', message: 'This stage has no checklist items.' },
@@ -50,7 +49,6 @@ export const readingText = {
 };
 
 export const photoText = {
-  add: 'Add photo',
   takePhoto: 'Take photo',
   chooseFromLibrary: 'Choose from library',
   position: (index, count) => `Photo ${index + 1} of ${count}`,

@@ -39,7 +39,6 @@ export const documentText = {
 
 export const handoverText = {
   action: 'Handover',
-  generate: 'Generate handover',
   generateAgain: 'Generate again',
   generated: ({ isDraft }) =>
     isDraft ? 'Draft handover generated. It lists what is still open.' : 'Handover generated',

@@ -9,7 +9,6 @@ const calendarDateFormat = new Intl.DateTimeFormat(undefined, { ...DATE_PARTS, t
 const dateTimeFormat = new Intl.DateTimeFormat(undefined, { ...DATE_PARTS, ...TIME_PARTS });
 const timeFormat = new Intl.DateTimeFormat(undefined, TIME_PARTS);
 
-const BYTES_PER_KB = 1024;
 export const COORDINATE_DECIMALS = 5;
 
 export function formatNumber(value) {
@@ -27,11 +26,6 @@ export function formatPercent(fraction) {
 
 export function formatEnergy(energyKwh) {
   return `${roundedNumberFormat.format(energyKwh / 1000)}\u00a0MWh`;
-}
-
-export function formatFileSize(sizeBytes) {
-  const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
-  return sizeKb < BYTES_PER_KB ? `${sizeKb}\u00a0KB` : `${roundedNumberFormat.format(sizeKb / BYTES_PER_KB)}\u00a0MB`;
 }
 
 export function formatCoordinates({ latitude, longitude }) {

@@ -16,7 +16,7 @@ export function selectNewestCopies(records) {
   return [...new Map(oldestFirst.map((record) => [record.id, record])).values()];
 }
 
-export function sortUnits(units) {
+function sortUnits(units) {
   return sortItems(units, ({ serial }) => serial.toLowerCase());
 }
 
