@@ -9,6 +9,7 @@ import { SyncBadge } from '../queue/SyncBadge.js';
 import { Badge, BadgeRow } from '../ui/Badge.js';
 import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
+import { Text } from '../ui/Text.js';
 
 function getDocumentState({ type, status, isOutdated, isDraft }) {
   if (type !== 'Handover' || status === 'Rejected') return status;
@@ -41,6 +42,11 @@ export function DocumentRow({ unit, document, onPress }) {
         {isDocumentReplaced(document, unit) && <Badge label={documentText.replaced} />}
         {document.isShared && <Badge icon="copy" label={documentText.shared} />}
       </BadgeRow>
+      {upload?.status === 'failed' && (
+        <Text variant="label" tone="danger">
+          {upload.error.message}
+        </Text>
+      )}
     </Row>
   );
 }
