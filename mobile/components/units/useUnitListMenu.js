@@ -27,7 +27,7 @@ export function useUnitListMenu({ filters, onStartSelecting }) {
       icon: 'clipboard',
       onPress: () => openSheet(PasteSerialsSheet, { onSelect: openSelection }),
     },
-    canImport && { title: importText.title('units'), icon: 'grid', onPress: () => router.push('/units/import') },
+    canImport && { title: importText.title('units'), icon: 'grid', onPress: () => router.navigate('/units/import') },
     ...EXPORT_FORMATS.map((format) => ({
       title: exportText.formats[format],
       icon: 'share',
