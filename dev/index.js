@@ -9,6 +9,8 @@ import { startDevelopmentServer } from './server.js';
 import { readDevelopmentSettings } from './settings.js';
 import { prepareStorage } from './storage.js';
 
+const PARENT_CHECK_INTERVAL_MS = 500;
+
 const stopController = new AbortController();
 let expoServerExits = [];
 
@@ -23,7 +25,15 @@ async function stopAndExit() {
   process.exit(0);
 }
 
+/** npm forwards SIGTERM to the shell that runs this script, and dash exits without passing it on. */
+function stopWithParentProcess() {
+  const parentId = process.ppid;
+  const timer = setInterval(() => process.ppid !== parentId && stopAndExit(), PARENT_CHECK_INTERVAL_MS);
+  timer.unref();
+}
+
 process.on('SIGINT', stopAndExit).on('SIGTERM', stopAndExit).on('SIGHUP', stopAndExit);
+if (process.env.npm_lifecycle_event) stopWithParentProcess();
 
 await runCommand(async () => {
   const settings = readDevelopmentSettings(process.env);
