@@ -84,10 +84,11 @@ export async function createFaultyPhone(client, cachedUnits) {
   /** Sends all that can be sent, and launches the app once more, which deletes the files that a kill left behind. */
   async function drainQueue() {
     setConnected(true);
-    do {
+    await waitUntilIdle();
+    for (let retryCount = 0; retryCount < faultsByActionId.size && listFailedActions().length > 0; retryCount += 1) {
       await retryFailedActions();
       await waitUntilIdle();
-    } while (listFailedActions().length > 0);
+    }
     remainingStepCount = Infinity;
     app.killApp();
     await launchApp();
