@@ -58,6 +58,7 @@ export function createMediaStore(mediaDirectory) {
     getFilePath,
     prepareDirectory,
     saveFile,
+    assertFileExists: (sha256) => access(getFilePath(sha256), constants.R_OK).catch(throwStorageError),
     openFile: (sha256) => open(getFilePath(sha256)).catch(throwStorageError),
     readFile: (sha256) => readFile(getFilePath(sha256)).catch(throwStorageError),
   };

@@ -58,6 +58,21 @@ export function listSiteUnitRecords(database, range) {
   return listSiteUnits(database, UNIT_RECORD_COLUMNS, range);
 }
 
+/** Returns the SHA-256 of each photo, verified document and latest handover of the site's units. */
+export async function listSiteFileHashes(database, siteId) {
+  const documents = sql`
+    SELECT file_sha256 FROM document_units JOIN documents ON documents.id = document_id WHERE unit_id = units.id`;
+  const rows = await database.queryRows(sql`
+    SELECT sha256
+    FROM units, LATERAL (
+      SELECT file_sha256 FROM photos WHERE unit_id = units.id AND removed_at IS NULL
+      UNION ALL (${documents} AND type <> 'Handover' AND status = 'Verified')
+      UNION ALL (${documents} AND type = 'Handover' ORDER BY sequence DESC LIMIT 1)
+    ) AS files (sha256)
+    WHERE site_id = ${siteId} AND archived_at IS NULL`);
+  return rows.map(({ sha256 }) => sha256);
+}
+
 export function listSiteReadinessUnits(database, range) {
   return listSiteUnits(database, READINESS_COLUMNS, range);
 }

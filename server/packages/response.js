@@ -20,7 +20,7 @@ async function readPackageFile(file, mediaStore) {
 
 async function appendFiles(archive, { files, mediaStore, signal }) {
   const manifestLines = [];
-  for (const file of files) {
+  for await (const file of files) {
     const { bytes, sha256 } = await readPackageFile(file, mediaStore);
     manifestLines.push(`${sha256}  ${file.path}\n`);
     archive.append(bytes, { name: file.path });

@@ -4,6 +4,8 @@ import path from 'node:path/posix';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
+import { createDatabase } from '../../database/database.js';
+import { getSitePackage } from '../../packages/service.js';
 import { createPdfFile, JPEG_FILE } from '../support/files.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import { createHandoverFixtures } from '../support/handoverFixtures.js';
@@ -49,6 +51,16 @@ test('lists every other file in a manifest in sha256sum format', () => {
     .map((filePath) => `${hash('sha256', files[filePath])}  ${filePath}\n`);
 
   expect(readText('SHA256SUMS.txt')).toBe(expectedLines.join(''));
+});
+
+test('checks exactly the stored files that it holds before the download starts', async () => {
+  const checkedHashes = new Set();
+  const mediaStore = { assertFileExists: (sha256) => checkedHashes.add(sha256) };
+  const storedPaths = paths.filter((filePath) => /\.(pdf|jpg)$/.test(filePath));
+
+  await getSitePackage(createDatabase(server), { user: managerClient.user, siteId: site.id }, { mediaStore });
+
+  expect(checkedHashes).toEqual(new Set(storedPaths.map((filePath) => hash('sha256', files[filePath]))));
 });
 
 test("holds each unit's latest handover and verified documents", () => {
