@@ -43,7 +43,11 @@ export const importText = {
   setDefaultHint: 'Used where the file has no value',
   newSites: (sites) => `${formatCount(sites.length, 'site')} will be created: ${listSiteNames(sites)}`,
   unknownSites: (sites) => `These sites don't exist, so their units get no site: ${listSiteNames(sites)}`,
-  errors: 'Rows that will be left out',
+  errors: (listedCount, errorCount) =>
+    joinDetails(
+      'Rows that will be left out',
+      listedCount < errorCount && `First ${formatNumber(listedCount)} of ${formatCount(errorCount, 'error')}`,
+    ),
   row: (rowNumber) => `Row ${rowNumber}`,
   confirm: (kind, count) => (count > 0 ? `Import ${formatCount(count, NOUNS_BY_KIND[kind])}` : 'Nothing to import'),
   imported: (kind, { createdCount, rejectedCount }) =>

@@ -22,14 +22,12 @@ async function resolveLoadingScan(services, shipment, code) {
   if (failure === 'notCached') return { ...createUnmatchedScan(code), isUnchecked: true };
   if (failure) return { label: getCodeLabel(code), refusal: scannerText.failures[failure].title };
 
-  const isLoaded = unit.shipmentId === shipment.id;
-  return {
-    id: getCodeKey(unit.serial),
-    label: unit.serial,
-    code,
-    refusal: isLoaded ? shipmentText.inThisShipment : findLoadingRefusal(unit, shipment.id)?.message,
-    warning: isUnitForAnotherSite(unit, shipment) ? shipmentText.anotherSite : undefined,
-  };
+  const warning = isUnitForAnotherSite(unit, shipment) ? shipmentText.anotherSite : undefined;
+  const scan = { id: getCodeKey(unit.serial), label: unit.serial, code, warning };
+  // A cached unit can still name the shipment in which it arrived.
+  if (!services.connection.isOnline()) return { ...scan, isUnchecked: true };
+  if (unit.shipmentId === shipment.id) return { ...scan, refusal: shipmentText.inThisShipment };
+  return { ...scan, refusal: findLoadingRefusal(unit, shipment.id)?.message };
 }
 
 function createUnregisteredRefusal(code) {

@@ -18,7 +18,7 @@ const formSchema = z.object({ signature: signatureSchema });
 
 function SignaturePad({ name }) {
   const { field, fieldState } = useController({ name });
-  const { getValues } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const [padWidth, setPadWidth] = useState(EMPTY_SIGNATURE.width);
 
   /** Reads the form rather than `field.value`, because several points can arrive between two renders. */
@@ -29,7 +29,8 @@ function SignaturePad({ name }) {
     const newStrokes = isNewStroke
       ? [...strokes, [point]]
       : [...strokes.slice(0, -1), [...(strokes.at(-1) ?? []), point]];
-    field.onChange({ width, height, strokes: newStrokes });
+    // Validating here would remove the error message, and so move the pad, in the middle of a stroke.
+    setValue(name, { width, height, strokes: newStrokes }, { shouldDirty: true });
   }
 
   // With no minimum distance the pan takes the touch before the sheet can scroll.

@@ -1,5 +1,6 @@
 // The preview of an import: its summary and columns, then the errors by the spreadsheet's row number.
 import { IMPORT_KINDS } from '@cellhaul/domain';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheet } from '../../hooks/sheets.js';
 import { importText } from '../../locales/spreadsheets.js';
@@ -9,12 +10,15 @@ import { Row } from '../ui/Row.js';
 import { ColumnSection } from './ColumnSection.js';
 import { ImportSummary } from './ImportSummary.js';
 
-const ERROR_GROUP = { id: 'errors', title: importText.errors };
+// A file can have an error in each of 50,000 rows, which is more than anyone can scroll through.
+const MAX_LISTED_ERROR_COUNT = 1000;
 
 /** Calls `onChange(options)` with the draft's corrected options. */
 export function ImportPreview({ kind, draft: { file, options, preview }, isDisabled, onChange }) {
   const { sheet, openSheet } = useSheet();
   const sectionProps = { kind, preview, options, onChange, openSheet };
+  const listedErrors = useMemo(() => preview.errors.slice(0, MAX_LISTED_ERROR_COUNT), [preview]);
+  const errorGroup = { id: 'errors', title: importText.errors(listedErrors.length, preview.errors.length) };
   const header = (
     <>
       <ImportSummary file={file} {...sectionProps} />
@@ -30,9 +34,9 @@ export function ImportPreview({ kind, draft: { file, options, preview }, isDisab
   return (
     <View aria-hidden={isDisabled} style={[styles.preview, isDisabled && styles.disabled]}>
       <GroupedList
-        query={{ data: preview.errors }}
+        query={{ data: listedErrors }}
         header={header}
-        getGroup={() => ERROR_GROUP}
+        getGroup={() => errorGroup}
         getKey={({ rowNumber, field }) => `${rowNumber}:${field}`}
         renderItem={renderError}
       />

@@ -46,10 +46,11 @@ export function useScanRecorder({ scans, addScan, removeScans }, resolveScan) {
     setNotice({ icon: 'arrow-undo', message: scanSessionText.removed(scan.label) });
   });
 
-  const initialMessage = scans.length > 0 ? scanSessionText.resumed : scanSessionText.hint;
+  const isBusy = pendingCount > 0;
+  const initialMessage = scans.length > 0 && !isBusy ? scanSessionText.resumed : scanSessionText.hint;
   return {
     notice: notice ?? { icon: 'scan', message: initialMessage },
-    isBusy: pendingCount > 0,
+    isBusy,
     recordCode,
     undoLastScan: () => undo.run(scans.at(-1)),
   };
