@@ -1,0 +1,298 @@
+// Selecting many units, and the bulk actions on them.
+import { screen, waitFor } from '@testing-library/react-native';
+import { mockBackButton, pressTwice } from '../support/controls.js';
+import { enterText, findRole, findText, pressButton, pressRole, waitUntilAbsent } from '../support/interactions.js';
+import { renderApp } from '../support/renderApp.js';
+import { server } from '../support/server.js';
+
+let engineerClient;
+
+beforeAll(async () => {
+  engineerClient = await server.createClient('engineer', { name: 'First Engineer' });
+});
+
+/** Creates one unit at each of `stages`, with empty checklists. */
+async function createUnits(stages, fields) {
+  const units = [];
+  for (const stage of stages) units.push(await server.createUnitWithoutHistory({ stage, ...fields }));
+  return units;
+}
+
+function getUnits(units) {
+  return Promise.all(units.map(({ id }) => server.getUnit(id)));
+}
+
+async function getStages(units) {
+  return (await getUnits(units)).map(({ stage }) => stage);
+}
+
+/** Opens the list of a new site that has only `units`. */
+async function openUnitMenu(units, client = server.managerClient) {
+  const { id: siteId } = await server.createSite();
+  await server.managerClient.post('/bulk-actions/set-site', { siteId, unitIds: units.map(({ id }) => id) });
+  const app = await renderApp({ client, path: `/units/filtered?siteId=${siteId}&siteName=Depot` });
+  await findText(units[0].serial);
+  await pressButton('More actions');
+  return app;
+}
+
+async function selectUnits(units, client) {
+  const app = await openUnitMenu(units, client);
+  for (const name of ['Select units', 'Select all', `Continue with ${units.length}`]) await pressButton(name);
+  await findText('Attach document');
+  return app;
+}
+
+async function tickDispatchItems(unitCount) {
+  await pressButton('Tick items');
+  for (const name of [/delivery slot/, /delivery note/]) await pressRole('checkbox', name);
+  await pressButton(new RegExp(`^Tick for ${unitCount} unit`));
+  await waitUntilAbsent(/delivery slot/);
+}
+
+describe('selecting', () => {
+  test('adds "Select all" to the units that were selected under another search', async () => {
+    const units = await createUnits(['Packed', 'Packed', 'Packed']);
+    await openUnitMenu(units);
+    await pressButton('Select units');
+    await pressRole('checkbox', units[0].serial);
+
+    await enterText(/^Search/, units[1].serial);
+    await waitUntilAbsent(units[0].serial);
+    await pressButton('Select all');
+
+    expect(await findText('Continue with 2')).toBeVisible();
+  });
+
+  test("leaves the selection mode on Android's back button", async () => {
+    const pressBackButton = mockBackButton();
+    await openUnitMenu(await createUnits(['Packed']));
+    await pressButton('Select units');
+
+    pressBackButton();
+
+    expect(screen.queryByText('Select all')).toBeNull();
+  });
+
+  test('names pasted serials that match no unit, and continues only with the text as submitted', async () => {
+    const units = await createUnits(['Packed', 'Packed']);
+    await openUnitMenu(units);
+    await pressButton('Paste serials');
+    await enterText('Serial numbers', `${units[0].serial}\r\nTYPO-1`);
+    await pressButton('Find units');
+    await findText('Not found among your units: TYPO-1');
+
+    await enterText('Serial numbers', `${units[0].serial}\r\nTYPO-1, ${units[1].serial.toLowerCase()}`);
+
+    expect(screen.queryByText('Continue with 1')).toBeNull();
+    await pressButton('Find units');
+    await pressButton('Continue with 2');
+    await findText('2 units selected');
+  });
+
+  test('does not take in a new unit that has the serial of a selected, archived one', async () => {
+    const units = await createUnits(['Packed', 'Packed']);
+    const { goOffline, goOnline } = await selectUnits(units);
+
+    goOffline();
+    await server.archiveUnit(units[0]);
+    await server.createUnit({ serial: units[0].serial });
+    goOnline();
+
+    await findText('1 unit selected');
+    expect(screen.queryByText(units[0].serial)).toBeNull();
+  });
+
+  test('offers an engineer only the actions of that role', async () => {
+    await selectUnits(await createUnits(['Dispatched'], { engineerId: engineerClient.user.id }), engineerClient);
+
+    const forbiddenLabels = /^(Add to shipment|Set site|Assign engineer|Print labels|Step back|Archive)$/;
+    expect(screen.queryAllByText(forbiddenLabels)).toEqual([]);
+  });
+});
+
+describe('stages', () => {
+  test('reports a unit that the checklist gate refuses, and leads to its checklist', async () => {
+    const units = await createUnits(['Dispatched', 'Dispatched']);
+    await server.completeChecklist(units[0]);
+    await selectUnits(units);
+
+    await pressButton('Advance to Pre-Installation');
+    await pressTwice('button', 'Advance 2 units');
+    await findText('1 unit refused');
+    await pressButton("The Dispatched checklist isn't finished");
+
+    await findText('Finish 2 highlighted items before advancing');
+    expect(await getStages(units)).toEqual(['PreInstallation', 'Dispatched']);
+  });
+
+  test('advances only the units of the chosen stage', async () => {
+    const units = await createUnits(['InTransit', 'PortArrived']);
+    for (const unit of units) await server.completeChecklist(unit);
+    await selectUnits(units);
+
+    for (const name of ['Advance one stage', 'Advance to Port Arrived', 'Advance 1 unit']) await pressButton(name);
+
+    await findText('Done for 1 unit');
+    expect(await getStages(units)).toEqual(['PortArrived', 'PortArrived']);
+  });
+
+  test('steps units back once when the response is lost and the user repeats the step', async () => {
+    const units = await createUnits(['Dispatched', 'Dispatched']);
+    const { proxy, goOnline } = await selectUnits(units);
+    await pressButton('Step back');
+    await enterText('Reason', 'Dispatched by mistake');
+    proxy.setFault('dropResponse');
+    await pressButton('Step back');
+    await findText(/No connection/);
+    await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
+
+    goOnline();
+    await pressButton('Step back');
+
+    await findText('Done for 2 units');
+    expect(await getStages(units)).toEqual(['WarehouseStored', 'WarehouseStored']);
+  });
+
+  test("ticks a stage's items for units that have left it open, and not for units that have not reached it", async () => {
+    const units = await createUnits(['Packed', 'PortArrived']);
+    await selectUnits(units);
+
+    await pressButton('Tick items');
+    await pressButton('In Transit');
+    await pressRole('checkbox', /Bill of lading/);
+    await pressButton('Tick for 1 unit');
+
+    await findText('Done for 1 unit');
+    expect(await getUnits(units)).toMatchObject([
+      { checklistEntries: [] },
+      { checklistEntries: [{ stage: 'InTransit', done: true }] },
+    ]);
+  });
+
+  test('delivers direct, marking the skipped items as not applicable', async () => {
+    const units = await createUnits(['WarehouseStored']);
+    await selectUnits(units, await server.createClient('warehouse'));
+
+    await pressButton('Delivered direct');
+    await enterText('Reason', 'By road');
+    await pressButton('Mark as delivered direct');
+
+    await findText('Done for 1 unit');
+    expect(await getUnits(units)).toMatchObject([
+      { stage: 'Dispatched', checklistEntries: Array(3).fill({ notApplicableReason: 'By road' }) },
+    ]);
+  });
+
+  test('ticks and advances offline, and still shows the new stage once that has synced', async () => {
+    const client = await server.createClient('engineer');
+    const units = await createUnits(['Dispatched', 'Dispatched'], { engineerId: client.user.id });
+    const { adapters, proxy, goOffline, goOnline } = await selectUnits(units, client);
+    const listKeys = async (text) => (await adapters.storage.getAllKeys()).filter((key) => key.includes(text));
+    await waitFor(async () => expect(await listKeys('["unit",')).toHaveLength(2));
+    goOffline();
+
+    await tickDispatchItems(2);
+    await pressButton('Advance to Pre-Installation');
+    await pressButton('Advance 2 units');
+    await findRole('button', 'Advance to Civil Installation');
+    proxy.holdResponses(({ path }) => path === '/bulk-actions/resolve-codes');
+    goOnline();
+
+    await waitFor(async () => expect(await listKeys('queue:')).toEqual([]));
+    expect(await getStages(units)).toEqual(['PreInstallation', 'PreInstallation']);
+    expect(screen.getByText('Advance to Civil Installation')).toBeVisible();
+  });
+
+  test('queues behind the unsent work of one unit, and sends the other units at once', async () => {
+    const client = await server.createClient('engineer');
+    const units = await createUnits(['Dispatched', 'Dispatched'], { engineerId: client.user.id });
+    await server.completeChecklist(units[1]);
+    const { proxy } = await selectUnits(units, client);
+    const releaseResponses = proxy.holdResponses(({ path }) => path === '/checklist-entries');
+    for (const name of [units[0].serial, 'Checklist']) await pressButton(name);
+    for (const name of [/delivery slot/, /delivery note/]) await pressRole('checkbox', name);
+    await findText('2 of 2 done');
+    for (const name of ['Back', 'Back', 'Advance to Pre-Installation']) await pressButton(name);
+
+    await pressButton('Advance 2 units');
+
+    await findText('Done for 2 units');
+    expect(await getStages(units)).toEqual(['Dispatched', 'PreInstallation']);
+    releaseResponses();
+    await waitFor(async () => expect(await getStages(units)).toEqual(['PreInstallation', 'PreInstallation']));
+  });
+});
+
+describe('other actions', () => {
+  test('adds units to a planned shipment', async () => {
+    const shipment = await server.createShipment();
+    const units = await createUnits(['Packed', 'Packed']);
+    await selectUnits(units);
+
+    for (const name of ['Add to shipment', shipment.reference]) await pressButton(name);
+
+    await findText('Done for 2 units');
+    expect(await getUnits(units)).toMatchObject(Array(2).fill({ shipmentId: shipment.id }));
+  });
+
+  test("sets the site of a shipment's units", async () => {
+    const site = await server.createSite({ name: 'Bramford' });
+    const units = await createUnits(['Packed', 'Packed']);
+    const shipment = await server.createShipment({ units });
+    await renderApp({ client: server.managerClient, path: `/shipments/${shipment.id}` });
+
+    for (const name of ['Bulk actions', 'Set site']) await pressButton(name);
+    await pressRole('radio', 'Bramford');
+
+    await findText('Done for 2 units');
+    expect(await getUnits(units)).toMatchObject(Array(2).fill({ siteId: site.id }));
+  });
+
+  test('reassigns units after showing when each present engineer last synced', async () => {
+    const { user: secondEngineer } = await server.createClient('engineer', { name: 'Second Engineer' });
+    const units = await createUnits(['Dispatched', 'Dispatched'], { engineerId: engineerClient.user.id });
+    await server.assignUnit(units[1], secondEngineer.id);
+    await selectUnits(units);
+
+    await pressButton('Assign engineer');
+    expect(await screen.findAllByText(/Engineer has units in this selection\. (Last synced|Never)/)).toHaveLength(2);
+    await pressRole('radio', 'Second Engineer');
+
+    await findText('Done for 2 units');
+    expect(await getUnits(units)).toMatchObject(Array(2).fill({ assignedEngineerId: secondEngineer.id }));
+  });
+
+  test('attaches one certificate to all units', async () => {
+    const units = await createUnits(['Packed', 'Packed']);
+    await selectUnits(units);
+
+    for (const name of ['Attach document', 'Choose file']) await pressButton(name);
+
+    await findText('Done for 2 units');
+    const [firstUnit, secondUnit] = await getUnits(units);
+    expect(secondUnit.documents).toMatchObject([{ id: firstUnit.documents[0].id, type: 'Certificate' }]);
+  });
+
+  test('archives units, which then leave the selection', async () => {
+    const units = await createUnits(['Packed', 'Packed']);
+    await selectUnits(units);
+
+    await pressButton('Archive');
+    await enterText('Reason', 'Imported twice');
+    await pressButton('Archive 2 units');
+
+    await findText('No units selected');
+    expect(await getUnits(units)).toMatchObject(Array(2).fill({ archiveReason: 'Imported twice' }));
+  });
+
+  test('prints labels with the position on site, on the chosen paper', async () => {
+    const { adapters } = await selectUnits(await createUnits(['Packed'], { sitePosition: 'Pad B-07' }));
+
+    for (const name of ['Print labels', 'US Letter sheets']) await pressButton(name);
+
+    await waitFor(() => expect(adapters.printer.printPdf).toHaveBeenCalledTimes(1));
+    const html = expect.stringContaining('Pad B-07');
+    expect(adapters.printer.renderPdf).toHaveBeenCalledWith({ html, paperSize: 'Letter', marginMm: 0 });
+  });
+});
