@@ -30,8 +30,6 @@ CREATE TABLE units (
   manufacture_date date NOT NULL,
   site_id uuid REFERENCES sites,
   site_position text,
-  search_text text NOT NULL
-    GENERATED ALWAYS AS (lower(serial || E'\n' || model || E'\n' || coalesce(site_position, ''))) STORED,
   stage stage NOT NULL DEFAULT 'FactoryRegistered',
   stage_entered_at timestamptz NOT NULL DEFAULT now(),
   revert_count integer NOT NULL DEFAULT 0,
@@ -42,14 +40,21 @@ CREATE TABLE units (
   -- Changes with every write to the unit's record, including its checklists, documents and defects.
   updated_at timestamptz NOT NULL DEFAULT now(),
   CHECK ((archived_at IS NULL) = (archive_reason IS NULL))
-);
+) WITH (fillfactor = 90); -- The free space lets an update of updated_at stay in its page and change no index.
 CREATE INDEX units_serial_index ON units (serial_key, id) WHERE archived_at IS NULL;
 CREATE INDEX units_archived_index ON units (serial_key, id) WHERE archived_at IS NOT NULL;
 CREATE INDEX units_stage_index ON units (stage, serial_key, id) WHERE archived_at IS NULL;
 CREATE INDEX units_site_index ON units (site_id, serial_key, id) WHERE archived_at IS NULL AND site_id IS NOT NULL;
 CREATE INDEX units_engineer_index ON units (assigned_engineer_id, serial_key, id)
   WHERE archived_at IS NULL AND assigned_engineer_id IS NOT NULL;
-CREATE INDEX units_search_index ON units USING gin (search_text gin_trgm_ops);
+CREATE INDEX units_model_index ON units (model, serial_key, id) WHERE archived_at IS NULL;
+-- Every search reads a GIN index's whole list of pending entries, so that list is limited to 256 kB instead of 4 MB.
+CREATE INDEX units_serial_search_index ON units USING gin (substr(serial_key, 2) gin_trgm_ops)
+  WITH (gin_pending_list_limit = 256);
+CREATE INDEX units_position_search_index ON units USING gin (lower(site_position) gin_trgm_ops)
+  WITH (gin_pending_list_limit = 256);
+-- With the default of 100 samples, a rare term that matches one of them looks common, and its search reads every unit.
+ALTER INDEX units_serial_search_index ALTER COLUMN 1 SET STATISTICS 1000;
 
 -- Serials and label codes share one key space, so that no code can name two units. Archiving deletes a unit's codes.
 CREATE TABLE unit_codes (

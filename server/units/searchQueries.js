@@ -1,0 +1,82 @@
+// SQL that searches units for a substring of the serial, model, position on site or site name.
+import sql from 'sql-template-tag';
+import { buildFilterCondition, buildSearchCondition } from '../database/fragments.js';
+
+// Archived units can share a serial, so the id completes the sort key.
+export const SORT_COLUMNS = sql`units.serial_key, units.id`;
+
+// Each step is one lookup in units_model_index. SELECT DISTINCT would read every unit.
+const MODELS = sql`(
+  WITH RECURSIVE models (model) AS (
+    SELECT min(model) FROM units WHERE archived_at IS NULL
+    UNION ALL
+    SELECT (SELECT min(model) FROM units WHERE archived_at IS NULL AND model > models.model)
+    FROM models
+    WHERE model IS NOT NULL
+  )
+  SELECT model FROM models
+) AS models`;
+
+/**
+ * A serial contains `search` if it starts with it, or contains it after the first character. The two are separate
+ * because whole production batches share a start: that is one range of a B-tree, but thousands of trigram matches.
+ */
+function buildFieldConditions(search) {
+  return {
+    serialStart: sql`starts_with(units.serial_key, lower(${search} COLLATE "C"))`,
+    serialRest: buildSearchCondition(sql`substr(units.serial_key, 2)`, search),
+    sitePosition: buildSearchCondition(sql`lower(units.site_position)`, search),
+    model: buildSearchCondition(sql`lower(model)`, search),
+    siteName: buildSearchCondition(sql`lower(sites.name)`, search),
+  };
+}
+
+/** A condition that tests one unit at a time, for a list that another filter keeps short. */
+export function buildUnitMatchCondition(search) {
+  const { serialStart, serialRest, sitePosition, model, siteName } = buildFieldConditions(search);
+  return sql`(
+    ${serialStart} OR ${serialRest} OR ${sitePosition} OR ${model}
+    OR units.site_id IN (SELECT id FROM sites WHERE ${siteName})
+  )`;
+}
+
+function selectFirstUnits(condition, rowCount) {
+  return sql`(SELECT ${SORT_COLUMNS} FROM units WHERE ${condition} ORDER BY ${SORT_COLUMNS} LIMIT ${rowCount})`;
+}
+
+/**
+ * Selects the first `rowCount` units whose `column` is one of the results of `valueQuery`, with a limited index scan
+ * for each value. Only the `rowCount` values whose first unit sorts first can contribute to them.
+ */
+function selectFirstUnitsByValue(column, valueQuery, { listCondition, rowCount }) {
+  const condition = sql`${listCondition} AND ${column} = matches.value`;
+  return sql`(
+    SELECT ${SORT_COLUMNS}
+    FROM (
+      SELECT value FROM (${valueQuery}) AS matches (value), LATERAL ${selectFirstUnits(condition, 1)} AS units
+      ORDER BY ${SORT_COLUMNS} LIMIT ${rowCount}
+    ) AS matches, LATERAL ${selectFirstUnits(condition, rowCount)} AS units
+    ORDER BY ${SORT_COLUMNS} LIMIT ${rowCount}
+  )`;
+}
+
+/**
+ * A condition that includes the first `rowCount` matches among the units of `listCondition`, none of them archived.
+ * An OR across the fields can use no index, so each field is searched in its own limited branch.
+ */
+export function buildFleetSearchCondition({ search, stage, ...range }) {
+  const { serialStart, serialRest, sitePosition, model, siteName } = buildFieldConditions(search);
+  const selectMatches = (condition) => selectFirstUnits(sql`${range.listCondition} AND ${condition}`, range.rowCount);
+  const siteIds = sql`
+    SELECT id FROM sites
+    WHERE ${siteName} AND id IN (SELECT site_id FROM unit_counts WHERE ${buildFilterCondition(sql`stage`, stage)})`;
+  return sql`units.id = ANY(ARRAY(
+    SELECT id FROM (
+      ${selectMatches(serialStart)}
+      UNION ALL ${selectMatches(serialRest)}
+      UNION ALL ${selectMatches(sitePosition)}
+      UNION ALL ${selectFirstUnitsByValue(sql`units.model`, sql`SELECT model FROM ${MODELS} WHERE ${model}`, range)}
+      UNION ALL ${selectFirstUnitsByValue(sql`units.site_id`, siteIds, range)}
+    ) AS candidates
+  ))`;
+}
