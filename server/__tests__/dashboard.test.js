@@ -1,18 +1,24 @@
 // Tests the dashboard's figures, and the trigger-maintained counts behind them.
 import { fillStageCounts, STAGES } from '@cellhaul/domain';
 import fc from 'fast-check';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { UNIT_FIELDS } from './support/fixtures.js';
 import { createTestContext } from './support/testContext.js';
 
 const SEED = 20260301;
 
-const { managerClient, engineerClient, ...fixtures } = await createTestContext();
+const { server, managerClient, engineerClient, ...fixtures } = await createTestContext();
 const { archiveUnit, createSite, queryRows, seedUnit, seedUnits } = fixtures;
 
 async function getDashboard(client) {
   const { body } = await client.get('/dashboard');
   return body;
+}
+
+function recountUnits(groupColumns) {
+  return queryRows(`
+    SELECT ${groupColumns}, count(*) AS unit_count, sum(capacity_kwh) AS capacity_kwh FROM units
+    WHERE archived_at IS NULL GROUP BY ${groupColumns} ORDER BY ${groupColumns}`);
 }
 
 beforeEach(async () => {
@@ -65,12 +71,26 @@ test('returns 20 sites and hasMoreSites when 21 have units', async () => {
   expect(await getDashboard(managerClient)).toMatchObject({ unitCount: 21, sites: { length: 20 }, hasMoreSites: true });
 });
 
-test('unit_counts equals a recount after any concurrent writes', async () => {
+test('counts a write while an open transaction has changed the total of the same stage', async () => {
+  const { id: unitId } = await seedUnit({ siteId: (await createSite()).id, capacityKwh: 100 });
+  const client = await server.pool.connect();
+  onTestFinished(() => client.release());
+  await client.query('BEGIN');
+  await client.query('UPDATE units SET capacity_kwh = 300 WHERE id = $1', [unitId]);
+
+  await seedUnit({ capacityKwh: 50 });
+  await client.query('COMMIT');
+
+  expect(await getDashboard(managerClient)).toMatchObject({ unitCount: 2, totalCapacityKwh: 350 });
+});
+
+test('unit_counts and stage_totals equal a recount after any concurrent writes', async () => {
   await queryRows('UPDATE checklist_template_items SET retired_at = now()');
   const siteIds = [null, (await createSite()).id, (await createSite()).id];
   const writesByName = {
     register: (unit, fields) => managerClient.post('/units', { ...UNIT_FIELDS, ...fields, serial: `${unit.serial}-B` }),
     edit: (unit, fields) => managerClient.patch(`/units/${unit.id}`, fields),
+    assign: (unit) => managerClient.put(`/units/${unit.id}/assignment`, { engineerId: engineerClient.user.id }),
     advance: (unit) => managerClient.post(`/units/${unit.id}/advance`, { fromStage: unit.stage }),
     revert: (unit) => managerClient.post(`/units/${unit.id}/revert`, { fromStage: unit.stage, note: 'Redo' }),
     archive: (unit) => managerClient.post(`/units/${unit.id}/archive`, { reason: 'Scrapped' }),
@@ -97,13 +117,12 @@ test('unit_counts equals a recount after any concurrent writes', async () => {
         writes.map(({ name, unitIndex, fields }) => writesByName[name](units[unitIndex], fields, shipment)),
       );
 
-      const storedCounts = await queryRows(`
-      SELECT site_id, stage, unit_count, capacity_kwh FROM unit_counts
-      WHERE (unit_count, capacity_kwh) <> (0, 0) ORDER BY site_id, stage`);
-      const expectedCounts = await queryRows(`
-      SELECT site_id, stage, count(*) AS unit_count, sum(capacity_kwh) AS capacity_kwh FROM units
-      WHERE archived_at IS NULL GROUP BY site_id, stage ORDER BY site_id, stage`);
-      expect(storedCounts).toEqual(expectedCounts);
+      const storedCounts = await queryRows('SELECT * FROM unit_counts ORDER BY site_id, stage, assigned_engineer_id');
+      const storedTotals = await queryRows(`
+        SELECT stage, sum(unit_count) AS unit_count, sum(capacity_kwh) AS capacity_kwh FROM stage_totals
+        GROUP BY stage HAVING (sum(unit_count), sum(capacity_kwh)) <> (0, 0) ORDER BY stage`);
+      expect(storedCounts).toEqual(await recountUnits('site_id, stage, assigned_engineer_id'));
+      expect(storedTotals).toEqual(await recountUnits('stage'));
       for (const { status } of responses) expect(status).toBeOneOf([200, 201, 409]);
     },
   );

@@ -1,15 +1,11 @@
 // Builds the figures of the Home screen, within the user's scope.
 import { fillStageCounts, FINAL_STAGE, sumStageCounts } from '@cellhaul/domain';
-import { listSites } from '../sites/queries.js';
-import { listStageTotals } from './queries.js';
+import { loadDashboardState } from './queries.js';
 
 const MAX_SITE_COUNT = 20;
 
 export async function getDashboard(database, { user }) {
-  const [totals, sitePage] = await Promise.all([
-    listStageTotals(database, user),
-    listSites(database, { user, hasUnits: true, limit: MAX_SITE_COUNT }),
-  ]);
+  const { totals, sitePage } = await loadDashboardState(database, { user, limit: MAX_SITE_COUNT });
   const stageCounts = fillStageCounts(Object.fromEntries(totals.map((total) => [total.stage, total.unitCount])));
 
   return {

@@ -1,26 +1,24 @@
 // SQL for sites and their unit counts.
 import { fillStageCounts, hasPermission, sumStageCounts } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
-import { ALWAYS, buildListedUnitCondition, buildSearchCondition } from '../database/fragments.js';
+import { ALWAYS, buildScopeCondition, buildSearchCondition } from '../database/fragments.js';
 import { buildAscendingCursorCondition, createPage } from '../database/pagination.js';
 
 const SORT_COLUMNS = sql`lower(sites.name), sites.id`;
 
-/** The relation `counts (site_id, stage, unit_count, capacity_kwh)` over the units in the scope of `user`. */
+/** The relation `counts` over the units in the scope of `user`. A site and stage has a row for each engineer. */
 export function selectUnitCounts(user) {
-  if (hasPermission(user, 'readAllUnits')) return sql`unit_counts AS counts`;
   return sql`(
-    SELECT site_id, stage, count(*) AS unit_count, sum(capacity_kwh) AS capacity_kwh
-    FROM units
-    WHERE ${buildListedUnitCondition(user)}
-    GROUP BY site_id, stage
+    SELECT site_id, stage, unit_count, capacity_kwh FROM unit_counts AS units WHERE ${buildScopeCondition(user)}
   ) AS counts`;
 }
 
 function selectSiteColumns(user) {
+  const stageCounts = sql`
+    SELECT stage, sum(unit_count) AS unit_count FROM ${selectUnitCounts(user)} WHERE site_id = sites.id GROUP BY stage`;
   return sql`
     sites.id, sites.name, sites.region, sites.latitude, sites.longitude, to_iso_time(sites.created_at) AS "createdAt",
-    (SELECT json_object_agg(stage, unit_count) FROM ${selectUnitCounts(user)} WHERE site_id = sites.id) AS "stageCounts"`;
+    (SELECT json_object_agg(stage, unit_count) FROM (${stageCounts}) AS stage_counts) AS "stageCounts"`;
 }
 
 function toSite(row) {
@@ -29,10 +27,10 @@ function toSite(row) {
 }
 
 /** An engineer's list always omits the sites where they have no unit; `hasUnits` does so for every role. */
-export async function listSites(database, { user, search, hasUnits, cursor, limit }) {
+export function selectSitePage({ user, search, hasUnits, cursor, limit }) {
   const requiresUnits = hasUnits || !hasPermission(user, 'readAllUnits');
-  const unitCondition = sql`sites.id IN (SELECT site_id FROM ${selectUnitCounts(user)} WHERE unit_count > 0)`;
-  const statement = sql`
+  const unitCondition = sql`sites.id IN (SELECT site_id FROM ${selectUnitCounts(user)})`;
+  return sql`
     SELECT ${selectSiteColumns(user)}, json_build_array(${SORT_COLUMNS}) AS cursor
     FROM sites
     WHERE ${requiresUnits ? unitCondition : ALWAYS}
@@ -40,8 +38,15 @@ export async function listSites(database, { user, search, hasUnits, cursor, limi
       AND ${buildAscendingCursorCondition(SORT_COLUMNS, cursor)}
     ORDER BY ${SORT_COLUMNS}
     LIMIT ${limit + 1}`;
-  const rows = await database.queryRows(statement, { isPrepared: !search });
+}
+
+export function createSitePage(rows, limit) {
   return createPage(rows.map(toSite), limit);
+}
+
+export async function listSites(database, filters) {
+  const rows = await database.queryRows(selectSitePage(filters), { isPrepared: !filters.search });
+  return createSitePage(rows, filters.limit);
 }
 
 export async function findSite(database, { user, siteId }) {

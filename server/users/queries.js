@@ -8,8 +8,8 @@ export const USER_COLUMNS = sql`
   to_iso_time(users.created_at) AS "createdAt", to_iso_time(users.last_active_at) AS "lastActiveAt"`;
 
 const OPEN_ASSIGNMENT_COUNT = sql`(
-  SELECT count(*) FROM units
-  WHERE assigned_engineer_id = users.id AND archived_at IS NULL AND stage <> 'ActiveOperation'
+  SELECT coalesce(sum(unit_count), 0) FROM unit_counts
+  WHERE assigned_engineer_id = users.id AND stage <> 'ActiveOperation'
 ) AS "openAssignmentCount"`;
 
 const SORT_COLUMNS = sql`lower(users.name), users.id`;
