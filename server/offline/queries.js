@@ -2,8 +2,7 @@
 import { ACTIVE_SHIPMENT_STATUSES, hasPermission } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
 import { ALWAYS, buildListedUnitCondition, selectJsonRows } from '../database/fragments.js';
-import { selectShipmentVersion } from '../shipments/detailQueries.js';
-import { buildShipmentScopeCondition } from '../shipments/queries.js';
+import { aggregateVersions, selectShipmentVersion } from '../shipments/detailQueries.js';
 import { UNIT_DETAIL_COLUMNS, UNIT_VERSION } from '../units/detailQueries.js';
 
 /**
@@ -11,18 +10,26 @@ import { UNIT_DETAIL_COLUMNS, UNIT_VERSION } from '../units/detailQueries.js';
  * or, for other roles, the units of those shipments. Units with work left come first.
  */
 export function getOfflineManifest(database, { user }) {
-  const units = sql`
-    SELECT id, ${UNIT_VERSION} AS version
-    FROM units
-    WHERE ${buildListedUnitCondition(user)}
-      AND ${hasPermission(user, 'readAllUnits') ? sql`shipment_id IS NOT NULL` : ALWAYS}
-    ORDER BY stage = 'ActiveOperation', updated_at DESC`;
+  const canReadAllUnits = hasPermission(user, 'readAllUnits');
+  const units = sql`SELECT id, version FROM manifest_units ORDER BY stage = 'ActiveOperation', updated_at DESC`;
+  // An active shipment's units are those that name it, so their versions are computed once for both lists.
   const shipments = sql`
-    SELECT id, ${selectShipmentVersion(user)} AS version
+    SELECT id, ${selectShipmentVersion(sql`unit_versions`)} AS version
     FROM shipments
-    WHERE status = ANY(${ACTIVE_SHIPMENT_STATUSES}) AND ${buildShipmentScopeCondition(user)}
+    LEFT JOIN (
+      SELECT shipment_id, ${aggregateVersions(sql`version`)} AS unit_versions
+      FROM manifest_units AS units
+      GROUP BY shipment_id
+    ) AS loads ON loads.shipment_id = shipments.id
+    WHERE status = ANY(${ACTIVE_SHIPMENT_STATUSES}) AND ${canReadAllUnits ? ALWAYS : sql`unit_versions IS NOT NULL`}
     ORDER BY sequence DESC`;
-  return database.queryRow(sql`SELECT ${selectJsonRows(units)} AS units, ${selectJsonRows(shipments)} AS shipments`);
+  return database.queryRow(sql`
+    WITH manifest_units AS (
+      SELECT id, shipment_id, stage, updated_at, ${UNIT_VERSION} AS version
+      FROM units
+      WHERE ${buildListedUnitCondition(user)} AND ${canReadAllUnits ? sql`shipment_id IS NOT NULL` : ALWAYS}
+    )
+    SELECT ${selectJsonRows(units)} AS units, ${selectJsonRows(shipments)} AS shipments`);
 }
 
 /** Returns the details of those of `unitIds` that are in the user's lists. */

@@ -3,6 +3,7 @@ import { hasPermission } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
 import { buildListedUnitCondition, selectJsonRow, selectJsonRows, selectUserName } from '../database/fragments.js';
 import { selectLatestPosition, selectRoute } from '../tracking/queries.js';
+import { UNIT_VERSION } from '../units/detailQueries.js';
 import { UNIT_COLUMNS } from '../units/queries.js';
 import { CHECKPOINT_COLUMNS, selectFromShipmentUnits, selectShipmentColumns } from './queries.js';
 
@@ -54,6 +55,7 @@ export function findReceipt(database, { user, receiptId }) {
 }
 
 export function findShipmentDetail(database, { user, shipmentId }) {
+  const unitVersions = sql`(SELECT ${aggregateVersions(UNIT_VERSION)} ${selectFromShipmentUnits(user, SHIPMENT_ID)})`;
   return database.queryRow(sql`
     SELECT ${selectShipmentColumns(user)},
            ${selectJsonRows(selectUnits(user))} AS units,
@@ -62,17 +64,23 @@ export function findShipmentDetail(database, { user, shipmentId }) {
            ${selectJsonRows(selectReceipts(user, sql`receipts.shipment_id = ${SHIPMENT_ID}`))} AS receipts,
            ${selectJsonRow(selectLatestPosition(SHIPMENT_ID))} AS "latestPosition",
            ${selectJsonRows(selectRoute(SHIPMENT_ID))} AS route,
-           ${selectShipmentVersion(user)} AS version
+           ${selectShipmentVersion(unitVersions)} AS version
     FROM shipments
     WHERE id = ${shipmentId}`);
 }
 
-/** Changes whenever the shipment, one of its units or a site of either does. A phone compares it with its copy's. */
-export function selectShipmentVersion(user) {
-  const unitVersion = sql`concat(units.updated_at, (SELECT updated_at FROM sites WHERE sites.id = units.site_id))`;
+export function aggregateVersions(unitVersion) {
+  return sql`string_agg(${unitVersion}, ',' ORDER BY units.id)`;
+}
+
+/**
+ * Changes whenever the shipment, one of its units or a site of either does. A phone compares it with its copy's.
+ * `unitVersions` is `aggregateVersions` over the shipment's units in the user's scope.
+ */
+export function selectShipmentVersion(unitVersions) {
   return sql`md5(concat(
     shipments.updated_at,
     (SELECT updated_at FROM sites WHERE sites.id = shipments.destination_site_id),
-    (SELECT string_agg(${unitVersion}, ',' ORDER BY units.id) ${selectFromShipmentUnits(user, SHIPMENT_ID)})
+    ${unitVersions}
   ))`;
 }

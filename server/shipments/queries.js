@@ -29,7 +29,7 @@ export function selectShipmentColumns(user) {
 }
 
 /** The condition on `shipments` for those that `user` may read. */
-export function buildShipmentScopeCondition(user) {
+function buildShipmentScopeCondition(user) {
   if (hasPermission(user, 'readAllUnits')) return ALWAYS;
   return sql`EXISTS (SELECT ${selectFromShipmentUnits(user, sql`shipments.id`)})`;
 }
