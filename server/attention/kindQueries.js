@@ -68,11 +68,12 @@ function selectRejectedDocuments({ user, ...page }) {
 
 /** `today` is the user's calendar date, and defaults to the date in UTC. */
 function selectOverdueShipments({ user, today = new Date().toISOString().slice(0, 10), ...page }) {
-  const { columns, range } = buildPageFragments(sql`(eta::timestamp AT TIME ZONE 'UTC')`, sql`shipments.id`, page);
+  const etaTime = sql`(eta::timestamp AT TIME ZONE 'UTC')`;
+  const { columns, range } = buildPageFragments(etaTime, sql`shipments.id`, page);
   return sql`
     SELECT ${selectShipmentColumns(user)}, ${columns}
     FROM shipments
-    WHERE status = ANY(${ACTIVE_SHIPMENT_STATUSES}) AND eta < ${today} AND ${range}`;
+    WHERE status = ANY(${ACTIVE_SHIPMENT_STATUSES}) AND ${etaTime} < ${`${today}T00:00Z`} AND ${range}`;
 }
 
 /** An engineer who is deactivated or has another role counts as none. Each branch is a limited index scan. */
@@ -100,16 +101,18 @@ function selectUnassignedUnits({ user, ...page }) {
 
 function selectOverdueUnits({ user, ...page }) {
   const { columns, range } = buildPageFragments(sql`units.stage_entered_at`, sql`units.id`, page);
+  const stages = getActionableStages(user);
+  // The inner condition on `stages` lets the planner use the partial indexes.
   return sql`
     SELECT units.id, ${columns}, ${UNIT_SUMMARY},
            day_limit AS "dayLimit", extract(day FROM now() - stage_entered_at) AS "dayCount"
     FROM stage_day_limits AS limits, LATERAL (
       SELECT id, serial, model, stage, site_id, assigned_engineer_id, stage_entered_at
       FROM units
-      WHERE ${buildListedUnitCondition(user)} AND stage = limits.stage AND stage <> 'ActiveOperation'
+      WHERE ${buildListedUnitCondition(user)} AND stage = limits.stage AND stage = ANY(${stages})
         AND stage_entered_at < now() - day_limit * interval '24 hours' AND ${range}
     ) AS units
-    WHERE limits.stage = ANY(${getActionableStages(user)}) AND ${range}`;
+    WHERE limits.stage = ANY(${stages}) AND ${range}`;
 }
 
 /** Returns candidates, each with the `checklistState` from which `findItemsLeftOpen` decides if it is still open. */

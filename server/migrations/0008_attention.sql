@@ -36,7 +36,8 @@ CREATE TRIGGER stage_events_open_checklist AFTER INSERT ON stage_events
 CREATE INDEX documents_pending_index ON documents (uploaded_at, id) WHERE status = 'Pending';
 CREATE INDEX documents_rejected_index ON documents (uploaded_by, reviewed_at, id) WHERE status = 'Rejected';
 CREATE INDEX defects_blocking_index ON defects (reported_at, id) WHERE is_blocking AND status <> 'Closed';
-CREATE INDEX shipments_eta_index ON shipments (status, eta) WHERE eta IS NOT NULL;
+CREATE INDEX shipments_eta_index ON shipments ((eta::timestamp AT TIME ZONE 'UTC'), id)
+  WHERE status IN ('Planned', 'InTransit', 'AtPort');
 CREATE INDEX units_installation_index ON units (assigned_engineer_id, stage_entered_at, id)
   WHERE archived_at IS NULL AND stage BETWEEN 'Dispatched' AND 'Commissioning';
 CREATE INDEX units_stage_entered_index ON units (stage, stage_entered_at, id)
