@@ -58,7 +58,6 @@ export async function createBrowserAdapters({ apiUrl }) {
     storage,
     files: await createFiles(),
     camera,
-    imageCache: { clearImages: noop },
     imagePicker,
     documentPicker,
     printer: createPrinter(apiUrl),

@@ -57,6 +57,8 @@ export async function createFiles() {
       return URL.createObjectURL(await response.blob());
     },
     copyToCache: async (sourceUri) => URL.createObjectURL(await readBlob(sourceUri)),
+    // An object URL is released with its page.
+    clearCache: async () => {},
     readBase64,
     async saveToDevice(file) {
       downloadFile(file);

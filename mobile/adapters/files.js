@@ -1,9 +1,11 @@
 // Files in the document directory, which persists, and in the cache directory, which the system may empty.
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { DownloadError } from './errors.js';
 import { getUniqueFileName, sanitizeFileName } from './fileNames.js';
 
+const CACHE_DIRECTORY_NAME = 'files';
 // Android's code, then that of iOS.
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 // expo-file-system reports the HTTP status only in its message, with a colon on Android.
@@ -11,7 +13,7 @@ const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 
 /** Returns an unwritten File in a new cache subdirectory, so that equal names never collide. */
 export function createCacheFile(fileName) {
-  const directory = new Directory(Paths.cache, randomUUID());
+  const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
   return new File(directory, fileName);
 }
@@ -68,6 +70,13 @@ async function copyToCache(sourceUri, fileName) {
   return destination.uri;
 }
 
+/** Deletes the downloaded and generated files, and the photos that expo-image has cached. */
+async function clearCache() {
+  const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
 async function pickDirectory() {
   try {
     return await Directory.pickDirectoryAsync();
@@ -100,6 +109,7 @@ export const files = {
   appendToForm,
   download,
   copyToCache,
+  clearCache,
   readBase64: async (uri) => new File(uri).base64(),
   saveToDevice,
 };

@@ -5,7 +5,6 @@ import { DateTimePicker } from './DateTimePicker.js';
 import { documentPicker } from './documentPicker.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
-import { imageCache } from './imageCache.js';
 import { imagePicker } from './imagePicker.js';
 import { keepAwake } from './keepAwake.js';
 import { linking } from './linking.js';
@@ -23,7 +22,6 @@ export const nativeAdapters = {
   storage,
   files,
   camera,
-  imageCache,
   imagePicker,
   documentPicker,
   printer,

@@ -116,7 +116,7 @@ export function createUserServices({ apiUrl, adapters, session, clearSession, on
     isSessionEnded = true;
     stopServices();
     try {
-      await Promise.all([cachePersistence.deleteCache(), adapters.imageCache.clearImages()]);
+      await Promise.all([cachePersistence.deleteCache(), adapters.files.clearCache()]);
     } finally {
       // The session is cleared last, so that a kill in between cannot leave a signed-out phone with the user's data.
       await clearSession({ wasRevoked });

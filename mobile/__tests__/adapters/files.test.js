@@ -1,10 +1,12 @@
 // Tests the files adapter on the in-memory file system that expo-file-system provides to Jest.
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import ReactNativeFormData from 'react-native/Libraries/Network/FormData';
 import { files } from '../../adapters/files.js';
 import { createSourceFile, readText } from './fileFixtures.js';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
 
 const DOWNLOAD = { url: 'https://cellhaul.test/file', headers: { Authorization: 'Bearer token' }, fileName: 'a.pdf' };
 
@@ -158,5 +160,29 @@ describe('saveToDevice', () => {
     jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code: 'ERR_PICKING_IN_PROGRESS' });
 
     await expect(files.saveToDevice(createReport())).rejects.toEqual({ code: 'ERR_PICKING_IN_PROGRESS' });
+  });
+});
+
+describe('clearCache', () => {
+  test('deletes a cached file', async () => {
+    const uri = await files.copyToCache(createSourceFile('pdf').uri, 'a.pdf');
+
+    await files.clearCache();
+
+    expect(new File(uri).exists).toBe(false);
+  });
+
+  test('keeps a queued file', async () => {
+    await files.copyToDocuments(createSourceFile('photo').uri, 'kept/1.jpg');
+
+    await files.clearCache();
+
+    expect(await files.hasDocument('kept/1.jpg')).toBe(true);
+  });
+
+  test("clears expo-image's disk cache", async () => {
+    await files.clearCache();
+
+    expect(Image.clearDiskCache).toHaveBeenCalled();
   });
 });

@@ -29,7 +29,7 @@ test('signing out deletes the cache before it clears the session, and ends the s
   await app.signOut();
 
   expect(await app.clearSession.mock.results[0].value).toEqual([]);
-  expect(app.adapters.imageCache.clearImages).toHaveBeenCalled();
+  expect(app.adapters.files.clearCache).toHaveBeenCalled();
   await waitUntil(() => app.proxy.requests.at(-1).status === 204);
   expect((await client.get('/me')).status).toBe(401);
 });

@@ -87,7 +87,6 @@ export function createFakeAdapters() {
     files,
     camera,
     ...pickers,
-    imageCache: { clearImages: jest.fn(async () => {}) },
     printer: { renderPdf: jest.fn(async () => fileControls.createPdf().uri), printPdf: jest.fn(async () => {}) },
     sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     location,

@@ -54,6 +54,7 @@ export function createFakeFiles() {
       return writeCacheFile(fileName, Buffer.from(await response.arrayBuffer()));
     },
     copyToCache: async (sourceUri, fileName) => writeCacheFile(fileName, readFile(sourceUri)),
+    clearCache: jest.fn(async () => controls.clearCacheDirectory()),
     readBase64: async (uri) => readFile(uri).toString('base64'),
     saveToDevice: jest.fn(async () => true),
   };
