@@ -21,7 +21,7 @@ CREATE TABLE shipments (
 );
 CREATE UNIQUE INDEX shipments_reference_key ON shipments (lower(reference));
 CREATE INDEX shipments_status_index ON shipments (status, sequence);
-CREATE INDEX shipments_search_index ON shipments USING gin (search_text gin_trgm_ops);
+CREATE INDEX shipments_search_index ON shipments USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 -- Every unit that a shipment holds or has carried.
 CREATE TABLE shipment_units (
@@ -29,7 +29,7 @@ CREATE TABLE shipment_units (
   unit_id uuid NOT NULL REFERENCES units,
   PRIMARY KEY (shipment_id, unit_id)
 );
-CREATE INDEX shipment_units_unit_index ON shipment_units (unit_id);
+CREATE INDEX shipment_units_unit_index ON shipment_units (unit_id, shipment_id);
 
 -- The unit's active shipment. As one column, it cannot name two.
 ALTER TABLE units ADD COLUMN shipment_id uuid REFERENCES shipments;
