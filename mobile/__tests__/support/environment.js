@@ -3,6 +3,14 @@ import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-
 
 export default class Environment extends ReactNativeEnvironment {
   #timers = [];
+  #originalTimeZone = process.env.TZ;
+
+  /** A test file selects a `timeZone` with @jest-environment-options, because its own `process.env` is only a copy. */
+  constructor(config, context) {
+    super(config, context);
+    const { timeZone } = config.projectConfig.testEnvironmentOptions;
+    if (timeZone) process.env.TZ = timeZone;
+  }
 
   async setup() {
     await super.setup();
@@ -15,6 +23,8 @@ export default class Environment extends ReactNativeEnvironment {
   async teardown() {
     // A timer that outlives its component, such as BarChart's, would fire after teardown and fail the run.
     this.#timers.forEach(clearTimeout);
+    if (this.#originalTimeZone === undefined) delete process.env.TZ;
+    else process.env.TZ = this.#originalTimeZone;
     await super.teardown();
   }
 

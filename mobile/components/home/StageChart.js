@@ -28,7 +28,12 @@ function StageBars({ stageCounts }) {
   }));
 
   return (
-    <View aria-hidden style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      testID="stage-chart"
+      style={styles.chart}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <BarChart
           data={bars}
