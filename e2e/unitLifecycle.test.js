@@ -1,6 +1,6 @@
 // One unit from registration to handover, through the screens alone, in a database that starts with only an admin.
 // Each test is one step, and continues from the state that the previous one left.
-import { ROLE_NAMES, STAGE_NAMES, STAGES } from '@cellhaul/domain';
+import { getStageRange, ROLE_NAMES, STAGE_NAMES, STAGES } from '@cellhaul/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createPdfFile, JPEG_FILE } from '../server/__tests__/support/files.js';
 import { readPdfPages } from './support/pdf.js';
@@ -133,7 +133,7 @@ test('the admin signs in with the mailed code and invites the other roles, who s
     await fillFields(page, { Name: getUserName(role), 'E-mail address': getEmail(role) });
     await page.getByRole('combobox', { name: 'Role' }).selectOption(role);
     await pressButton(page, 'Send invitation');
-    await waitForText(page, `Invitation sent to ${getEmail(role)}`);
+    await waitForText(page, 'Set up your project');
   }
   await Promise.all(INVITED_ROLES.map(signIn));
 
@@ -179,7 +179,7 @@ test('operations ships the unit to the port', async () => {
     await pressButton(page, 'Change status');
     await pressButton(page.getByRole('dialog'), statusName);
     await pressButton(page, `Set to ${statusName}`);
-    await waitForText(page, `SEA-0001 is now ${statusName}`);
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 
   expect(await getUnit()).toMatchObject({ stage: 'PortArrived', shipments: [{ status: 'Delivered' }] });
@@ -191,22 +191,22 @@ test('the warehouse stores and dispatches the unit, and operations assigns the e
   const page = await openUnit('operations');
   await pressButton(page, /dispatched without an engineer/);
   await page.getByRole('radio', { name: getUserName('engineer') }).click();
-  await waitForText(page, `Assigned to ${getUserName('engineer')}`);
+  await getButton(page, new RegExp(getUserName('engineer'))).waitFor();
 
   expect((await getUnit()).assignedEngineerName).toBe(getUserName('engineer'));
 });
 
-test('the engineer installs the unit and uploads its certificate', async () => {
-  const page = pagesByRole.engineer;
+test.each(getStageRange('PreInstallation', 'Commissioning'))('the engineer advances the unit to %s', async (stage) => {
+  const page = await openTab('engineer', 'Home');
   await pressButton(page, new RegExp(`^${SERIAL}`));
-  await advanceThroughStages(page, [
-    'PreInstallation',
-    'CivilInstallation',
-    'DcInstallation',
-    'AcInstallation',
-    'Commissioning',
-  ]);
 
+  await advanceThroughStages(page, [stage]);
+
+  expect((await getUnit()).stageEvents.at(-1)).toMatchObject({ toStage: stage, byUserName: getUserName('engineer') });
+});
+
+test('the engineer uploads a certificate', async () => {
+  const page = pagesByRole.engineer;
   await pressButton(page, 'Upload');
   await chooseFile(getButton(page, 'Choose file'), { ...createPdfFile(), name: CERTIFICATE_NAME }, 'application/pdf');
   await waitForText(page, /^Pending$/);
@@ -231,7 +231,7 @@ test('the manager verifies the certificate, puts the unit into operation and gen
   await pressButton(page, 'Handover');
   await pressButton(page, 'Review the pending certificate');
   await pressButton(page, 'Verify');
-  await waitForText(page, 'Document verified');
+  await waitForText(page, /^Verified by/);
   await pressButton(page, 'Back');
   await pressButton(page, 'Advance to Active Operation');
   await pressButton(page, 'Advance stage');
