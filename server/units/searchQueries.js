@@ -1,6 +1,9 @@
 // SQL that searches units for a substring of the serial, model, position on site or site name.
+import { SERIAL_PATTERN } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
 import { buildFilterCondition, buildSearchCondition } from '../database/fragments.js';
+
+const MIN_SERIAL_LENGTH = 4;
 
 // Archived units can share a serial, so the id completes the sort key.
 export const SORT_COLUMNS = sql`units.serial_key, units.id`;
@@ -22,9 +25,11 @@ const MODELS = sql`(
  * because whole production batches share a start: that is one range of a B-tree, but thousands of trigram matches.
  */
 function buildFieldConditions(search) {
+  // Trigrams treat a space as a dash, so "e 25" would otherwise fetch the serials that contain "-25".
+  const canBeInSerial = SERIAL_PATTERN.test(search.padEnd(MIN_SERIAL_LENGTH, '0'));
   return {
     serialStart: sql`starts_with(units.serial_key, lower(${search} COLLATE "C"))`,
-    serialRest: buildSearchCondition(sql`substr(units.serial_key, 2)`, search),
+    serialRest: canBeInSerial ? buildSearchCondition(sql`substr(units.serial_key, 2)`, search) : sql`FALSE`,
     sitePosition: buildSearchCondition(sql`lower(units.site_position)`, search),
     model: buildSearchCondition(sql`lower(model)`, search),
     siteName: buildSearchCondition(sql`lower(sites.name)`, search),
