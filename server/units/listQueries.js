@@ -20,10 +20,10 @@ function buildResultCondition(filters, search, rowCount) {
   const listCondition = buildListCondition(filters);
   if (!search) return listCondition;
 
-  const { user, stage, siteId, assignedEngineerId, archived } = filters;
+  const { user, siteId, assignedEngineerId, archived } = filters;
   const isShortList = siteId || assignedEngineerId || archived || !hasPermission(user, 'readAllUnits');
   if (isShortList) return sql`${listCondition} AND ${buildUnitMatchCondition(search)}`;
-  return buildFleetSearchCondition({ search, stage, listCondition, rowCount });
+  return buildFleetSearchCondition(search, { listCondition, rowCount });
 }
 
 export async function listUnits(database, { search, limit, ...filters }) {

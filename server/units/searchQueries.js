@@ -1,7 +1,7 @@
 // SQL that searches units for a substring of the serial, model, position on site or site name.
 import { SERIAL_PATTERN } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
-import { buildFilterCondition, buildSearchCondition } from '../database/fragments.js';
+import { buildSearchCondition } from '../database/fragments.js';
 
 const MIN_SERIAL_LENGTH = 4;
 
@@ -69,19 +69,16 @@ function selectFirstUnitsByValue(column, valueQuery, { listCondition, rowCount }
  * A condition that includes the first `rowCount` matches among the units of `listCondition`, none of them archived.
  * An OR across the fields can use no index, so each field is searched in its own limited branch.
  */
-export function buildFleetSearchCondition({ search, stage, ...range }) {
+export function buildFleetSearchCondition(search, range) {
   const { serialStart, serialRest, sitePosition, model, siteName } = buildFieldConditions(search);
   const selectMatches = (condition) => selectFirstUnits(sql`${range.listCondition} AND ${condition}`, range.rowCount);
-  const siteIds = sql`
-    SELECT id FROM sites
-    WHERE ${siteName} AND id IN (SELECT site_id FROM unit_counts WHERE ${buildFilterCondition(sql`stage`, stage)})`;
   return sql`units.id = ANY(ARRAY(
     SELECT id FROM (
       ${selectMatches(serialStart)}
       UNION ALL ${selectMatches(serialRest)}
       UNION ALL ${selectMatches(sitePosition)}
       UNION ALL ${selectFirstUnitsByValue(sql`units.model`, sql`SELECT model FROM ${MODELS} WHERE ${model}`, range)}
-      UNION ALL ${selectFirstUnitsByValue(sql`units.site_id`, siteIds, range)}
+      UNION ALL ${selectFirstUnitsByValue(sql`units.site_id`, sql`SELECT id FROM sites WHERE ${siteName}`, range)}
     ) AS candidates
   ))`;
 }
