@@ -8,7 +8,7 @@ import { FINAL_STAGE, hasLeftStage, STAGES } from './stages.js';
 
 /** Counting stops here, so this count means "this many or more". */
 export const MAX_ATTENTION_COUNT = 100;
-export const MAX_STAGE_DAY_LIMIT = 3650;
+const MAX_STAGE_DAY_LIMIT = 3650;
 export const DAY_LIMIT_STAGES = STAGES.filter((stage) => stage !== FINAL_STAGE);
 
 const USER_CONDITIONS_BY_KIND = {

@@ -22,7 +22,7 @@ import { getStageRange, hasLeftStage } from './stages.js';
 const MAX_ITEMS_PER_REQUEST = 50;
 
 /** The stages that a load skips when it goes by road straight to its site. It ends at the next one, Dispatched. */
-export const DIRECT_DELIVERY_SKIPPED_STAGES = getStageRange('InTransit', 'WarehouseStored');
+const DIRECT_DELIVERY_SKIPPED_STAGES = getStageRange('InTransit', 'WarehouseStored');
 export const LABEL_PAPER_SIZES = ['A4', 'Letter'];
 
 const selectionSchema = shipmentUnitsSchema.pick({ unitIds: true });

@@ -24,7 +24,7 @@ export const UNIT_IMPORT_FIELDS = {
   sitePosition: { displayName: 'Position on site', type: 'text', isRequired: false },
 };
 
-export const SITE_IMPORT_FIELDS = {
+const SITE_IMPORT_FIELDS = {
   name: { displayName: 'Site name', type: 'text', isRequired: true },
   region: { displayName: 'Region', type: 'text', isRequired: true },
   latitude: { displayName: 'Latitude', type: 'number', isRequired: false },

@@ -63,7 +63,7 @@ export function getCheckpointStatus(shipment, checkpoint) {
 }
 
 /** Returns the ApiError that refuses adding `unit` to the shipment, or null. Adding a unit twice is not refused. */
-export function findLoadingRefusal(unit, shipmentId) {
+export function findMembershipRefusal(unit, shipmentId) {
   if (unit.archivedAt) return new ApiError('UNIT_ARCHIVED');
   return unit.shipmentId && unit.shipmentId !== shipmentId ? new ApiError('UNIT_IN_ACTIVE_SHIPMENT') : null;
 }

@@ -16,6 +16,7 @@ import { offlineRoutes } from './offline/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { shipmentRoutes } from './shipments/routes.js';
 import { siteRoutes } from './sites/routes.js';
+import { stageDayLimitRoutes } from './stageDayLimits/routes.js';
 import { stageRoutes } from './stages/routes.js';
 import { templateRoutes } from './templates/routes.js';
 import { trackingRoutes } from './tracking/routes.js';
@@ -41,6 +42,7 @@ export const routes = [
   ...handoverRoutes,
   ...acceptanceRoutes,
   ...attentionRoutes,
+  ...stageDayLimitRoutes,
   ...bulkActionRoutes,
   ...importRoutes,
   ...exportRoutes,

@@ -1,7 +1,7 @@
 // Tests shipment transitions and their effects on units.
 import { expect, test } from 'vitest';
 import {
-  findLoadingRefusal,
+  findMembershipRefusal,
   findStatusChangeRefusal,
   getCheckpointStatus,
   getStatusChangeEffect,
@@ -31,7 +31,7 @@ test('a shipment is active until it is delivered or cancelled', () => {
   expect(SHIPMENT_STATUSES.filter((status) => !isShipmentActive({ status }))).toEqual(['Delivered', 'Cancelled']);
 });
 
-test('an empty shipment can be cancelled but cannot leave', () => {
+test('an empty shipment can change to Cancelled but not to InTransit', () => {
   const shipment = { status: 'Planned', unitCount: 0 };
 
   expect(findStatusChangeRefusal(shipment, 'Cancelled')).toBeNull();
@@ -84,7 +84,7 @@ test.each([
   [{ shipmentId: 'other-id' }, 'UNIT_IN_ACTIVE_SHIPMENT'],
   [{ shipmentId: null, archivedAt: STATUS_CHANGED_AT }, 'UNIT_ARCHIVED'],
 ])('loading the unit %j has the refusal code %s', (unit, expectedCode) => {
-  expect(findLoadingRefusal(unit, 'shipment-id')?.code).toBe(expectedCode);
+  expect(findMembershipRefusal(unit, 'shipment-id')?.code).toBe(expectedCode);
 });
 
 test.each([

@@ -6,7 +6,7 @@ export const MAX_SIGNATURE_POINT_COUNT = 5000;
 
 const MAX_PAD_EDGE = 10_000;
 // As a share of the pad's width. A tap is not a signature.
-const MIN_SIGNATURE_LENGTH = 0.05;
+const MIN_SIGNATURE_LENGTH_RATIO = 0.05;
 const MISSING_MESSAGE = 'Sign in the box';
 const MALFORMED_MESSAGE = "The signature couldn't be read. Clear it and sign again.";
 const CHECKSUM_MESSAGE = "Each unit needs its handover's SHA-256 checksum";
@@ -18,7 +18,7 @@ function getStrokeLength(points) {
 }
 
 function hasMinimumLength({ width, strokes }) {
-  return strokes.reduce((sum, points) => sum + getStrokeLength(points), 0) >= width * MIN_SIGNATURE_LENGTH;
+  return strokes.reduce((sum, points) => sum + getStrokeLength(points), 0) >= width * MIN_SIGNATURE_LENGTH_RATIO;
 }
 
 function isInsidePad({ width, height, strokes }) {

@@ -1,5 +1,5 @@
 // Scans the units that go onto a planned shipment. Scanning works offline; adding the units needs a connection.
-import { findLoadingRefusal, getCodeKey, isUnitForAnotherSite } from '@cellhaul/domain';
+import { findMembershipRefusal, getCodeKey, isUnitForAnotherSite } from '@cellhaul/domain';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useBulkResult } from '../components/bulk/useBulkResult.js';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
@@ -27,7 +27,7 @@ async function resolveLoadingScan(services, shipment, code) {
   // A cached unit can still name the shipment in which it arrived.
   if (!services.connection.isOnline()) return { ...scan, isUnchecked: true };
   if (unit.shipmentId === shipment.id) return { ...scan, refusal: shipmentText.inThisShipment };
-  return { ...scan, refusal: findLoadingRefusal(unit, shipment.id)?.message };
+  return { ...scan, refusal: findMembershipRefusal(unit, shipment.id)?.message };
 }
 
 function createUnregisteredRefusal(code) {

@@ -48,7 +48,7 @@ describe('counts and lists', () => {
     expect(body).toEqual({ items: ATTENTION_KINDS.map((kind) => ({ kind, count: 0 })), nextCursor: null });
   });
 
-  test('withholds the kinds that a role cannot act on', async () => {
+  test('omits the kinds that a role cannot act on', async () => {
     expect(await getCounts(engineerClient)).toEqual({ blockingDefects: 0, rejectedDocuments: 0, overdueUnits: 0 });
     expect((await engineerClient.get('/attention/items?kind=openChecklists')).status).toBe(403);
   });

@@ -120,7 +120,7 @@ describe('sign-in codes', () => {
 });
 
 describe('lockout', () => {
-  test('gives fifty concurrent guesses five tries', async () => {
+  test('checks only five of fifty concurrent attempts', async () => {
     const user = await createUser();
 
     expect(countStatuses(await sendWrongCodes(user, await requestCode(user), 50))).toEqual({ 401: 5, 429: 45 });
@@ -150,7 +150,7 @@ describe('lockout', () => {
     expect((await anonymousClient.post('/auth/code', { email: user.email })).status).toBe(expectedStatus);
   });
 
-  test('gives five new tries after the lockout', async () => {
+  test('allows five more attempts after the lockout', async () => {
     const user = await createUser();
     await sendWrongCodes(user, await requestCode(user), 5);
     await backdateSignInState(user, '15 minutes');
@@ -165,7 +165,7 @@ describe('lockout', () => {
     expect(countStatuses(await sendWrongCodes(user, await requestCode(user), 2))).toEqual({ 401: 1, 429: 1 });
   });
 
-  test('resets the failure count on a successful fifth try', async () => {
+  test('resets the failure count on a successful fifth attempt', async () => {
     const user = await createUser();
     const code = await requestCode(user);
     await sendWrongCodes(user, code, 4);
@@ -174,7 +174,7 @@ describe('lockout', () => {
     expect(countStatuses(await sendWrongCodes(user, await requestCode(user), 5))).toEqual({ 401: 5 });
   });
 
-  test('does not count a malformed code as a try', async () => {
+  test('does not count a malformed code as an attempt', async () => {
     const user = await createUser();
     const code = await requestCode(user);
     await sendWrongCodes(user, code, 4);

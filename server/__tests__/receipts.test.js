@@ -11,7 +11,7 @@ function addReceipt(client, shipment, receivedUnits, fields) {
   return client.post(`/shipments/${shipment.id}/receipts`, { receivedUnitIds: getIds(receivedUnits), ...fields });
 }
 
-test('stores the received, missing and unexpected units, with who and when', async () => {
+test('stores the received, missing and unexpected units, with byUserId and at', async () => {
   const [receivedUnit, missingUnit] = await seedUnits(2);
   const shipment = await createShipment({ units: [receivedUnit, missingUnit], statuses: ['InTransit', 'Delivered'] });
   const fields = { unexpectedCodes: ['{"sn":"X,1"}'], at: '2026-03-01T08:00:00.000Z' };

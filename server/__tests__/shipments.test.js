@@ -72,7 +72,7 @@ describe('creating and editing', () => {
     expect((await getUnit(removedUnit.id)).shipmentId).toBeNull();
   });
 
-  test('accepts only unchanged unitIds in an edit once the shipment has left', async () => {
+  test('accepts only unchanged unitIds in an edit when the shipment is not Planned', async () => {
     const units = await seedUnits(2);
     const shipment = await createShipment({ units, statuses: ['InTransit'] });
 

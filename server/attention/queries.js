@@ -1,4 +1,4 @@
-// Runs the queries of "Needs attention", and holds the SQL for the day limits of the stages.
+// Runs the queries of "Needs attention".
 import { SHIPMENT_SOURCE_STAGES } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
 import { selectJsonRows } from '../database/fragments.js';
@@ -36,21 +36,4 @@ export async function deleteOpenChecklists(database, checklists) {
       WHERE stage_event_id = ANY(${checklists.map(({ id }) => id)})
       FOR UPDATE SKIP LOCKED
     ))`);
-}
-
-export async function getStageDayLimits(database) {
-  const { limits } = await database.queryRow(sql`
-    SELECT json_object_agg(stage, day_limit ORDER BY stage) AS limits FROM stage_day_limits`);
-  return limits;
-}
-
-export async function lockStageDayLimits(transaction) {
-  await transaction.queryRows(sql`SELECT FROM stage_day_limits ORDER BY stage FOR UPDATE`);
-}
-
-export async function updateStageDayLimits(transaction, limits) {
-  await transaction.queryRows(sql`
-    UPDATE stage_day_limits SET day_limit = changes.value::integer
-    FROM json_each_text(${JSON.stringify(limits)}) AS changes
-    WHERE stage = changes.key::stage`);
 }

@@ -1,9 +1,8 @@
-// Routes for "Needs attention" and for the day limits of the stages.
-import { ATTENTION_KINDS, createDateSchema, stageDayLimitsSchema, timeSchema } from '@cellhaul/domain';
+// Routes for "Needs attention".
+import { ATTENTION_KINDS, createDateSchema, timeSchema } from '@cellhaul/domain';
 import { z } from 'zod';
 import { createPageSchema } from '../database/pagination.js';
-import { getStageDayLimits } from './queries.js';
-import { listAttentionCounts, listAttentionItems, setStageDayLimits } from './service.js';
+import { listAttentionCounts, listAttentionItems } from './service.js';
 
 const sinceSortKeySchema = z.tuple([z.iso.datetime({ precision: 6 }).pipe(timeSchema), z.guid()]);
 const todaySchema = createDateSchema('date').optional();
@@ -25,19 +24,5 @@ export const attentionRoutes = [
       today: todaySchema,
     }),
     handler: listAttentionItems,
-  },
-  {
-    method: 'get',
-    path: '/stage-day-limits',
-    summary: 'Get the number of days after which a unit in each stage is overdue',
-    handler: getStageDayLimits,
-  },
-  {
-    method: 'put',
-    path: '/stage-day-limits',
-    summary: 'Set the day limits of the stages that are sent; null removes a limit',
-    permission: 'editTemplates',
-    body: stageDayLimitsSchema,
-    handler: setStageDayLimits,
   },
 ];

@@ -1,20 +1,7 @@
-// Counts and lists the work that needs a user's attention, and sets the day limits of the stages.
+// Counts and lists the work that needs a user's attention.
 import { ApiError, findItemsLeftOpen, getAttentionKinds, MAX_ATTENTION_COUNT } from '@cellhaul/domain';
-import { getChangedValues } from '../audit/changes.js';
-import { insertAuditRecords } from '../audit/queries.js';
 import { createPage } from '../database/pagination.js';
-import {
-  countAttentionRows,
-  deleteOpenChecklists,
-  getStageDayLimits,
-  listAttentionRows,
-  loadOpenChecklistState,
-  lockStageDayLimits,
-  updateStageDayLimits,
-} from './queries.js';
-
-// An audit record needs a record id, and the limits are one record that has none.
-const DAY_LIMITS_RECORD_ID = '00000000-0000-0000-0000-000000000000';
+import { countAttentionRows, deleteOpenChecklists, listAttentionRows, loadOpenChecklistState } from './queries.js';
 
 /**
  * An entry, a photo, a template edit, a revert or archiving can each close a checklist. Rather than each of those
@@ -57,15 +44,4 @@ export async function listAttentionItems(database, { user, kind, today, cursor, 
   const filters = { user, today, cursor, rowCount: limit + 1 };
   if (kind === 'openChecklists') return createPage(await listOpenChecklists(database, filters), limit);
   return createPage(await listAttentionRows(database, kind, filters), limit);
-}
-
-export async function setStageDayLimits(transaction, { user, ...changes }) {
-  await lockStageDayLimits(transaction);
-  const oldLimits = await getStageDayLimits(transaction);
-  await updateStageDayLimits(transaction, changes);
-
-  const changedValues = getChangedValues(oldLimits, changes, Object.keys(changes));
-  const auditRecord = { action: 'stageDayLimits.update', recordId: DAY_LIMITS_RECORD_ID, ...changedValues };
-  await insertAuditRecords(transaction, user, [auditRecord]);
-  return { ...oldLimits, ...changes };
 }

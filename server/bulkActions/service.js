@@ -6,7 +6,7 @@ import {
   findAdvanceRefusal,
   findDirectDeliveryRefusal,
   findEntryChangesRefusal,
-  findLoadingRefusal,
+  findMembershipRefusal,
   findRevertRefusal,
   getBulkEntryChanges,
   getDirectDeliveryEntryChanges,
@@ -16,7 +16,7 @@ import {
 } from '@cellhaul/domain';
 import { saveEntryChanges } from '../checklists/service.js';
 import { attachDocument } from '../documents/service.js';
-import { loadUnits, lockPlannedShipment } from '../shipments/service.js';
+import { addMemberships, lockPlannedShipment } from '../shipments/service.js';
 import { loadAdvanceState } from '../stages/queries.js';
 import { advanceUnits, changeUnitStages, revertUnits } from '../stages/service.js';
 import { lockUnits } from '../units/queries.js';
@@ -45,8 +45,8 @@ export async function addToShipmentInBulk(transaction, { user, unitIds, shipment
     user,
     unitIds,
     lockedUnits: await lockUnits(transaction, unitIds),
-    findRefusal: (unit) => findLoadingRefusal(unit, shipmentId),
-    applyAction: (units) => loadUnits(transaction, { shipmentId, units }),
+    findRefusal: (unit) => findMembershipRefusal(unit, shipmentId),
+    applyAction: (units) => addMemberships(transaction, { shipmentId, units }),
   });
 }
 

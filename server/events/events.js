@@ -5,6 +5,10 @@ export function createUnitEvent(name, unit, payload) {
   return { name, payload: { unitId: unit.id, ...payload }, rooms: getReaderRooms([unit]) };
 }
 
+export function createUnitListEvent(rooms) {
+  return { name: 'units:update', payload: {}, rooms };
+}
+
 /** `unit` is the unit before the change, so that the event also reaches the engineer who loses it. */
 export function createAssignmentEvent(unit, newEngineerId) {
   const rooms = getReaderRooms([unit, { assignedEngineerId: newEngineerId }]);

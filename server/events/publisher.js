@@ -1,4 +1,5 @@
 // Sends a committed transaction's events to the sockets of every instance.
+import { createUnitListEvent } from './events.js';
 import { applyRoleToSockets } from './rooms.js';
 
 /** A write with more unit events than this publishes one `units:update` instead of them. */
@@ -9,7 +10,7 @@ function mergeUnitEvents(events) {
   if (unitEvents.length <= MAX_UNIT_EVENTS_PER_WRITE) return events;
 
   const rooms = [...new Set(unitEvents.flatMap((event) => event.rooms))];
-  return [...events.filter(({ payload }) => !payload.unitId), { name: 'units:update', payload: {}, rooms }];
+  return [...events.filter(({ payload }) => !payload.unitId), createUnitListEvent(rooms)];
 }
 
 export function publishEvents(io, events) {

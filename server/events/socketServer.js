@@ -24,7 +24,10 @@ export function createSocketServer({ app, pool, database, logger, requiresHttps 
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_SIZE_BYTES,
     adapter: createAdapter(adapterPool, { errorHandler: logError }),
-    allowRequest: (request, callback) => callback('HTTPS is required', !requiresHttps || isSecureRequest(app, request)),
+    allowRequest: (request, callback) => {
+      if (requiresHttps && !isSecureRequest(app, request)) callback('HTTPS is required', false);
+      else callback(null, true);
+    },
   });
 
   io.use(async (socket, next) => {

@@ -10,7 +10,7 @@ const THUMBNAIL_EDGE_PIXELS = 400;
 // File systems allow 255 bytes for a name. The remainder is for the extension and for a prefix in an archive.
 const MAX_FILE_STEM_BYTES = 200;
 
-const EXTENSIONS_BY_CONTENT_TYPE = {
+export const EXTENSIONS_BY_CONTENT_TYPE = {
   'application/pdf': ['.pdf'],
   'image/jpeg': ['.jpg', '.jpeg'],
   'image/png': ['.png'],

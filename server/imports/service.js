@@ -1,4 +1,5 @@
 // Imports the valid records of a parsed spreadsheet. A record that exists is counted and left unchanged.
+import { createUnitListEvent } from '../events/events.js';
 import { ALL_UNITS_ROOM } from '../events/rooms.js';
 import { registerUnits } from '../units/service.js';
 import { createSavepoint, insertSites, listSiteNames, lockImports, rollBackToSavepoint } from './queries.js';
@@ -28,7 +29,7 @@ async function applyUnitImport(transaction, planInput) {
       await insertSites(transaction, plan.newSites);
       await registerUnits(transaction, { user: planInput.user, unitFields: plan.unitFields });
       // A new unit has no engineer, so only the users who read all units can see it.
-      transaction.addEvent({ name: 'units:update', payload: {}, rooms: [ALL_UNITS_ROOM] });
+      transaction.addEvent(createUnitListEvent([ALL_UNITS_ROOM]));
       return plan;
     } catch (error) {
       if (error.constraint !== 'unit_codes_pkey' || attemptCount === MAX_ATTEMPT_COUNT) throw error;

@@ -1,10 +1,9 @@
 // Decides which stored files a site package holds, and the path of each.
 import { parse } from 'node:path/posix';
 import { DOCUMENT_TYPE_NAMES, findLatestHandover, getStageIndex, STAGE_NAMES } from '@cellhaul/domain';
+import { EXTENSIONS_BY_CONTENT_TYPE } from '../files/inspection.js';
 import { findPhotos } from '../handovers/content.js';
 import { createPathAllocator } from './fileNames.js';
-
-const EXTENSIONS_BY_CONTENT_TYPE = { 'application/pdf': '.pdf', 'image/jpeg': '.jpg', 'image/png': '.png' };
 
 /** The PDF cannot show that it was later rejected or outdated, so its file name does. */
 function getHandoverTitle({ status, isOutdated, isDraft }) {
@@ -37,7 +36,7 @@ export function createPackageLayout() {
   const storedFiles = [];
 
   function addFile(directory, name, { sha256, contentType }) {
-    const path = allocatePath(directory, name, EXTENSIONS_BY_CONTENT_TYPE[contentType]);
+    const path = allocatePath(directory, name, EXTENSIONS_BY_CONTENT_TYPE[contentType][0]);
     storedFiles.push({ path, sha256 });
     return path;
   }

@@ -1,11 +1,11 @@
 // `npm run create-admin`: creates an admin, who can then sign in and invite the other users.
 import { parseArgs } from 'node:util';
 import { invitationSchema } from '@cellhaul/domain';
-import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { translateDatabaseError } from '../database/errors.js';
 import { databaseSettingsSchema, readSettings } from '../settings.js';
 import { insertUser } from '../users/queries.js';
+import { createInvitationAuditRecord } from '../users/service.js';
 import { CommandError, runCommand } from './command.js';
 import { runWithDatabase } from './connection.js';
 
@@ -32,9 +32,7 @@ async function createAdmin(transaction, fields) {
     if (translateDatabaseError(error)?.code !== 'EMAIL_ALREADY_INVITED') throw error;
     throw new CommandError(`--email: a user with the address ${fields.email} already exists. Nothing was changed.`);
   });
-  const changedValues = getChangedValues({}, admin, Object.keys(fields));
-  const auditRecord = { action: 'user.invite', recordId: admin.id, subject: admin.name, ...changedValues };
-  await insertAuditRecords(transaction, admin, [auditRecord]);
+  await insertAuditRecords(transaction, admin, [createInvitationAuditRecord(admin)]);
 }
 
 await runCommand(async () => {

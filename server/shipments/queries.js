@@ -122,7 +122,7 @@ export async function insertMemberships(transaction, shipmentId, units) {
     ON CONFLICT DO NOTHING`);
 }
 
-/** Removes `units` from the Planned shipments that hold them. A shipment that has left keeps its list. */
+/** Removes `units` from the Planned shipments that hold them. Other shipments keep their memberships. */
 export async function deletePlannedMemberships(transaction, units) {
   await transaction.queryRows(sql`
     DELETE FROM shipment_units USING shipments

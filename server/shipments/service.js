@@ -3,7 +3,7 @@ import {
   ApiError,
   createFieldError,
   findIncompleteItems,
-  findLoadingRefusal,
+  findMembershipRefusal,
   isShipmentActive,
   SHIPMENT_SOURCE_STAGES,
   shipmentFieldsSchema,
@@ -51,8 +51,8 @@ export async function lockPlannedShipment(transaction, { user, shipmentId }) {
   return shipment;
 }
 
-/** The caller has locked the Planned shipment and `units`, and checked each with `findLoadingRefusal`. */
-export async function loadUnits(transaction, { shipmentId, units }) {
+/** The caller has locked the Planned shipment and `units`, and checked each with `findMembershipRefusal`. */
+export async function addMemberships(transaction, { shipmentId, units }) {
   await insertMemberships(transaction, shipmentId, units);
   addUnitUpdateEvents(transaction, await updateUnitShipments(transaction, units, shipmentId));
   await markShipmentUpdated(transaction, shipmentId);
@@ -66,15 +66,15 @@ export async function addShipmentUnits(transaction, { user, shipmentId, unitIds 
   if (units.length < unitIds.length) throw createFieldError({ unitIds: "One of these units doesn't exist" });
 
   for (const unit of units) {
-    const refusal = findLoadingRefusal(unit, shipmentId);
+    const refusal = findMembershipRefusal(unit, shipmentId);
     if (refusal) throw new ApiError(refusal.code, { message: `${unit.serial}: ${refusal.message}` });
   }
-  await loadUnits(transaction, { shipmentId, units });
+  await addMemberships(transaction, { shipmentId, units });
   return getShipment(transaction, { user, shipmentId });
 }
 
 /** The caller has locked the Planned shipment and its `units`. */
-async function unloadUnits(transaction, { shipmentId, units }) {
+async function removeMemberships(transaction, { shipmentId, units }) {
   // The event is added before the removal, so that it also reaches the units' engineers.
   await markShipmentUpdated(transaction, shipmentId);
   await deletePlannedMemberships(transaction, units);
@@ -86,7 +86,7 @@ export async function removeShipmentUnit(transaction, { user, shipmentId, unitId
   const units = await lockUnits(transaction, [unitId]);
   if (units[0]?.shipmentId !== shipmentId) throw new ApiError('UNIT_NOT_IN_SHIPMENT');
 
-  await unloadUnits(transaction, { shipmentId, units });
+  await removeMemberships(transaction, { shipmentId, units });
   return getShipment(transaction, { user, shipmentId });
 }
 
@@ -101,7 +101,10 @@ async function replaceShipmentUnits(transaction, { user, shipmentId, unitIds }) 
   // One statement locks both groups, which keeps the lock order.
   const changedUnits = await lockUnits(transaction, [...addedUnitIds, ...removedUnitIds]);
   await addShipmentUnits(transaction, { user, shipmentId, unitIds: addedUnitIds });
-  await unloadUnits(transaction, { shipmentId, units: changedUnits.filter(({ id }) => removedUnitIds.includes(id)) });
+  await removeMemberships(transaction, {
+    shipmentId,
+    units: changedUnits.filter(({ id }) => removedUnitIds.includes(id)),
+  });
 }
 
 export async function createShipment(transaction, { user, unitIds, ...fields }) {

@@ -1,4 +1,4 @@
-// What happens to a shipment on its way: status changes, checkpoints and receipts.
+// Records a shipment's status changes, checkpoints and receipts.
 import { randomUUID } from 'node:crypto';
 import {
   createFieldError,

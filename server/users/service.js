@@ -13,6 +13,10 @@ function createAuditRecord(action, oldUser, newUser) {
   return { action, recordId: newUser.id, subject: newUser.name, ...getChangedValues(oldUser, newUser, AUDITED_FIELDS) };
 }
 
+export function createInvitationAuditRecord(invitedUser) {
+  return createAuditRecord('user.invite', {}, invitedUser);
+}
+
 export function listUsers(database, { user, ...filters }) {
   return listUserPage(database, { ...filters, isLimitedToEngineers: !hasPermission(user, 'manageUsers') });
 }
@@ -25,7 +29,7 @@ export async function getUser(database, { userId }) {
 
 export async function inviteUser(transaction, { user, email, name, role }, { mailer }) {
   const invitedUser = await insertUser(transaction, { email, name, role });
-  await insertAuditRecords(transaction, user, [createAuditRecord('user.invite', {}, invitedUser)]);
+  await insertAuditRecords(transaction, user, [createInvitationAuditRecord(invitedUser)]);
   // The mail is sent before the commit: if it fails, nothing is stored and the admin can invite again.
   await mailer.sendMail(createInvitationMessage({ invitedUser, inviter: user }));
   return invitedUser;

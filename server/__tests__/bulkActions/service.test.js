@@ -27,7 +27,7 @@ describe('add-to-shipment', () => {
     expect(getIds((await getShipment(shipmentId)).units)).toEqual([units[1].id]);
   });
 
-  test('returns 409 for a shipment that has left', async () => {
+  test('returns 409 for a shipment that is not Planned', async () => {
     const { id: shipmentId } = await createShipment({ units: await seedUnits(1), statuses: ['InTransit'] });
 
     const response = await runBulkAction(warehouseClient, 'add-to-shipment', await seedUnits(1), { shipmentId });

@@ -70,7 +70,7 @@ describe('rateLimiter', () => {
   }
 
   /** Raises the existing counters of `limitName` to one request below the limit. */
-  function leaveOneRequest(limitName) {
+  function setCounterBelowLimit(limitName) {
     const points = RATE_LIMITS[limitName].requestCount - 1;
     return server.pool.query('UPDATE rate_limits SET points = $1 WHERE starts_with(key, $2)', [points, limitName]);
   }
@@ -95,7 +95,7 @@ describe('rateLimiter', () => {
 
   test('limits sign-in requests for each client address', async () => {
     await requestCode();
-    await leaveOneRequest('signInByAddress');
+    await setCounterBelowLimit('signInByAddress');
 
     expect((await requestCode()).status).toBe(204);
     expect(await requestCode()).toMatchObject(RATE_LIMITED_RESPONSE);
@@ -105,7 +105,7 @@ describe('rateLimiter', () => {
   test('limits the codes that are mailed to one user, across addresses and instances', async () => {
     const client = (await startInstance(server)).anonymousClient;
     await requestCode();
-    await leaveOneRequest('codeMailByUser');
+    await setCounterBelowLimit('codeMailByUser');
 
     expect((await requestCode()).status).toBe(204);
     expect(await requestCode({ address: '203.0.113.2', client })).toMatchObject(RATE_LIMITED_RESPONSE);
@@ -116,7 +116,7 @@ describe('rateLimiter', () => {
     const { token } = (await managerClient.post(`/shipments/${shipment.id}/tracking-token`)).body;
     const sendReport = () => server.anonymousClient.get(`/track?id=${token}&lat=52&lon=1`);
     await sendReport();
-    await leaveOneRequest('trackingByShipment');
+    await setCounterBelowLimit('trackingByShipment');
 
     expect((await sendReport()).status).toBe(200);
     expect(await sendReport()).toMatchObject(RATE_LIMITED_RESPONSE);

@@ -145,7 +145,7 @@ describe('POST /imports/sites', () => {
     expect(result).toMatchObject({ createdCount: 1, existingCount: 2, errors: [] });
   });
 
-  test('rejects a row without a name, and one with half a coordinate', async () => {
+  test('rejects a row without a name, and one with only one of latitude and longitude', async () => {
     const { errors } = await importSites('Name,Region,Lat,Lon\n,Kent,,\nElm Farm,Kent,51.2,');
 
     expect(errors).toMatchObject([

@@ -2,7 +2,7 @@
 import { hash } from 'node:crypto';
 import path from 'node:path/posix';
 import { unzipSync } from 'fflate';
-import Papa from 'papaparse';
+import { parse } from 'csv-parse/sync';
 import { afterAll, expect, test } from 'vitest';
 import { createDatabase } from '../../database/database.js';
 import { getSitePackage } from '../../packages/service.js';
@@ -117,7 +117,7 @@ test('escapes typed text on every page', () => {
 });
 
 test('registers every unit, with formulas escaped', () => {
-  const { data: rows } = Papa.parse(readText('unit-register.csv'), { header: true, skipEmptyLines: true });
+  const rows = parse(readText('unit-register.csv'), { columns: true, bom: true });
 
   expect(rows).toMatchObject([
     {

@@ -71,7 +71,7 @@ export async function startSmtpServer() {
 }
 
 /** Returns the open `request`, which the caller ends, and a promise of its `{ status, headers, body }`. */
-export function openRequest(url, options) {
+function openRequest(url, options) {
   const request = (url.startsWith('https:') ? https : http).request(url, options);
   const response = once(request, 'response').then(async ([message]) => {
     return { status: message.statusCode, headers: message.headers, body: await text(message) };
