@@ -44,10 +44,10 @@ CREATE TABLE units (
 CREATE INDEX units_serial_index ON units (serial_key, id) WHERE archived_at IS NULL;
 CREATE INDEX units_archived_index ON units (serial_key, id) WHERE archived_at IS NOT NULL;
 CREATE INDEX units_stage_index ON units (stage, serial_key, id) WHERE archived_at IS NULL;
-CREATE INDEX units_site_index ON units (site_id, serial_key, id) WHERE archived_at IS NULL AND site_id IS NOT NULL;
-CREATE INDEX units_engineer_index ON units (assigned_engineer_id, serial_key, id)
-  WHERE archived_at IS NULL AND assigned_engineer_id IS NOT NULL;
-CREATE INDEX units_model_index ON units (model, serial_key, id) WHERE archived_at IS NULL;
+CREATE INDEX units_site_index ON units (site_id, serial_key, id) INCLUDE (stage)
+  WHERE archived_at IS NULL AND site_id IS NOT NULL;
+CREATE INDEX units_engineer_index ON units (assigned_engineer_id, serial_key, id) WHERE assigned_engineer_id IS NOT NULL;
+CREATE INDEX units_model_index ON units (model, serial_key, id) INCLUDE (stage) WHERE archived_at IS NULL;
 -- Every search reads a GIN index's whole list of pending entries, so that list is limited to 256 kB instead of 4 MB.
 CREATE INDEX units_serial_search_index ON units USING gin (substr(serial_key, 2) gin_trgm_ops)
   WITH (gin_pending_list_limit = 256);
