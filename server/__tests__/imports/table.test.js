@@ -61,3 +61,27 @@ test.each([1, 1000])('refuses %i rows more than MAX_IMPORT_ROW_COUNT', async (ex
 
   await expect(parseUnits(text)).rejects.toMatchObject({ code: 'TOO_MANY_ROWS', status: 413 });
 });
+
+test.each([
+  ['a digit in the row of units', 'Serial,Capacity,Power,Built\n,MWh,MW,ISO 8601\nBX-0001,5,2,'],
+  ['mostly digits in the row of units', 'Serial,Capacity,Power,A,B\nCode 128,MWh,MW,ISO 8601,m3\nBX-0001,5,2,,'],
+  ['"w/o" before the unit', 'Serial,Capacity (w/ reserve) (MWh),Power (w/o aux) (kW)\nBX-0001,5,2000'],
+  ['"w/o" and no unit', 'Serial,Capacity (w. reserve),Power (w/o aux)\nBX-0001,5000,2000'],
+])('scales the ratings of a table with %s', async (_description, text) => {
+  expect(await parseUnits(text)).toMatchObject({
+    records: [{ fields: { capacityKwh: 5000, powerKw: 2000 } }],
+    errors: [],
+  });
+});
+
+test('adds a row of units that has a digit to unknown headers', async () => {
+  const { preview } = await parseUnits('Serial,Model,Stockage,Puissance,Date\n,,MWh,MW,ISO 8601\nBX-0001,A,5,2,');
+
+  expect(preview.headers).toEqual(['Serial', 'Model', 'Stockage (MWh)', 'Puissance (MW)', 'Date']);
+});
+
+test('keeps a first site whose country code is a unit symbol', async () => {
+  const result = await parseFile('sites', 'Name,Region,Country\nShagaya,Al Jahra,KW');
+
+  expect(getFieldValues(result, 'name')).toEqual(['Shagaya']);
+});

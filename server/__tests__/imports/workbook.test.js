@@ -71,3 +71,10 @@ test.each([
 ])('refuses %s', async (_description, bytes, code) => {
   await expect(parseUnits(bytes)).rejects.toMatchObject({ code });
 });
+
+test('refuses a workbook whose sheet does not match its CRC-32', async () => {
+  const bytes = Buffer.from(zipSync(unzipSync(SAMPLE), { level: 0 }));
+  bytes.write('<rox', bytes.indexOf('<row r="5"'));
+
+  await expect(parseUnits(bytes)).rejects.toMatchObject({ code: 'UNREADABLE_SPREADSHEET' });
+});

@@ -34,6 +34,8 @@ const RATING_WITH_UNIT_PATTERNS = [
   /^((nenn)?(kapazitat|energie|leistung)|rating|size|)$/,
 ];
 
+const UNIT_HEADER_AFFIX = /^(units?of|units?|uom)|(units?|uom|unitofmeasure(ment)?|einheit|单位)$/;
+
 /** Returns `header` in lower case, without accents, punctuation, spaces and remarks in brackets. */
 function getHeaderKey(header) {
   return header
@@ -45,6 +47,18 @@ function getHeaderKey(header) {
 function describeHeader(header) {
   const unit = findRatingUnit(header);
   return { header, unit, key: getHeaderKey(unit?.remainder ?? header) };
+}
+
+export function isRatingHeader(header) {
+  const { key } = describeHeader(header);
+  return key !== '' && RATING_WITH_UNIT_PATTERNS.some((pattern) => pattern.test(key));
+}
+
+/** Whether `header` names the unit column of `ratingHeader`, as "Capacity unit" does for "Capacity". */
+export function isUnitHeader(header, ratingHeader) {
+  const key = getHeaderKey(header);
+  const ratingKey = describeHeader(ratingHeader).key;
+  return ratingKey !== '' && key !== ratingKey && key.replace(UNIT_HEADER_AFFIX, '') === ratingKey;
 }
 
 function findByPatterns(columns, patterns) {

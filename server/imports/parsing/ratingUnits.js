@@ -10,8 +10,10 @@ const UNIT_PATTERN = new RegExp(
     '(?:(?<watt>watts?|w)(?<hour>[-_·. ]?(?:hours?|hrs?|h))?|ah|var|va)',
     '(?:ac|dc|elec|el|e|p)?(?![a-z])',
   ].join(''),
-  'i',
+  'gi',
 );
+// "w/", "w/o" and "w." abbreviate "with" and "without".
+const WITH_ABBREVIATION = /^w(\/|\.\s*\p{L})/iu;
 
 function getFieldName({ watt, hour }) {
   if (!watt) return null;
@@ -26,7 +28,9 @@ export const RATING_FIELD_NAMES = ['capacityKwh', 'powerKw'];
  */
 export function findRatingUnit(cell) {
   const text = String(cell).normalize('NFKC');
-  const match = text.match(UNIT_PATTERN);
+  const matches = [...text.matchAll(UNIT_PATTERN)].filter(({ index }) => !WITH_ABBREVIATION.test(text.slice(index)));
+  // A match with neither a prefix nor hours can be another word, such as the "W" of "Power, block W (MW)".
+  const match = matches.find(({ groups }) => groups.prefix || groups.hour) ?? matches[0];
   if (!match) return null;
 
   const { prefix = '' } = match.groups;
@@ -34,6 +38,12 @@ export function findRatingUnit(cell) {
     symbol: match[0],
     fieldName: getFieldName(match.groups),
     exponent: EXPONENTS_BY_PREFIX[prefix.charAt(0).toLowerCase()],
-    remainder: text.replace(UNIT_PATTERN, '').trim(),
+    remainder: (text.slice(0, match.index) + text.slice(match.index + match[0].length)).trim(),
   };
+}
+
+/** Whether `cell` holds a unit and no other letter or digit. */
+export function isUnitSymbol(cell) {
+  const unit = findRatingUnit(cell);
+  return unit !== null && !/[\p{L}\p{N}]/u.test(unit.remainder);
 }

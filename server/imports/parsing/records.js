@@ -2,6 +2,7 @@
 import { IMPORT_KINDS } from '@cellhaul/domain';
 import { parseColumn } from './cells.js';
 import { isFilled } from './rows.js';
+import { createRatingParser, findUnitColumnIndex } from './unitColumns.js';
 
 const SAMPLE_ROW_COUNT = 5;
 const MAX_EXCERPT_LENGTH = 60;
@@ -17,11 +18,22 @@ function getCell(row, column) {
   return row.cells[column.index] ?? '';
 }
 
+/** Returns `{ fieldName, index, getResult(row) }` for each mapped column. `getResult` needs a filled cell. */
 function parseColumns({ table, columnMapping, options }) {
   return Object.entries(columnMapping).map(([fieldName, header]) => {
     const index = table.columnIndexesByHeader.get(header);
     const cells = table.dataRows.map((row) => getCell(row, { index })).filter(isFilled);
-    return { fieldName, index, resultsByCell: parseColumn({ fieldName, header, cells, options }) };
+    const unitIndex = findUnitColumnIndex({ table, columnMapping, fieldName });
+    if (unitIndex !== undefined) {
+      const parseRating = createRatingParser({ fieldName, header, cells, options });
+      return {
+        fieldName,
+        index,
+        getResult: (row) => parseRating(row.cells[index], getCell(row, { index: unitIndex })),
+      };
+    }
+    const resultsByCell = parseColumn({ fieldName, header, cells, options });
+    return { fieldName, index, getResult: (row) => resultsByCell.get(row.cells[index]) };
   });
 }
 
@@ -29,10 +41,12 @@ function parseColumns({ table, columnMapping, options }) {
 function listQuestions(columns, dataRows) {
   const questionsByOption = new Map();
   for (const column of columns) {
-    const [cell, { question } = {}] = [...column.resultsByCell].find(([, result]) => result.question) ?? [];
+    const exampleRow = dataRows.find((row) => isFilled(getCell(row, column)) && column.getResult(row).question);
+    const question = exampleRow && column.getResult(exampleRow).question;
     if (!question || questionsByOption.has(question.option)) continue;
 
-    const { rowNumber } = dataRows.find((row) => getCell(row, column) === cell);
+    const { rowNumber } = exampleRow;
+    const cell = getCell(exampleRow, column);
     questionsByOption.set(question.option, { ...question, field: column.fieldName, rowNumber, text: getExcerpt(cell) });
   }
   return [...questionsByOption.values()];
@@ -50,7 +64,7 @@ function readRowValues(row, columns, defaultValues) {
     const cell = getCell(row, column);
     if (!isFilled(cell)) continue;
 
-    const { value, message } = column.resultsByCell.get(cell);
+    const { value, message } = column.getResult(row);
     values[column.fieldName] = value;
     if (message) errors.push(createRowError(row, column.fieldName, cell, message));
   }

@@ -27,7 +27,7 @@ export async function parseSpreadsheet({ kind, bytes, options }) {
     throw new ApiError('UNREADABLE_SPREADSHEET', { message: 'The file is empty' });
   }
 
-  const table = findTable(rows, scoreHeaderRow);
+  const table = findTable(rows, { kind, scoreHeaderRow });
   const headers = [...table.columnIndexesByHeader.keys()];
   assertRequestedMapping({ kind, headers, requestedMapping });
   const columnMapping = mapColumns({ kind, headers, requestedMapping });

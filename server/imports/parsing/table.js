@@ -1,7 +1,8 @@
 // Finds the table in a sheet: its headers and its data rows, without titles, repeated headers and totals.
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError, MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from '@cellhaul/domain';
-import { findRatingUnit } from './ratingUnits.js';
+import { isRatingHeader } from './columnMapping.js';
+import { findRatingUnit, isUnitSymbol } from './ratingUnits.js';
 import { HEADER_SEARCH_ROW_COUNT, isFilled } from './rows.js';
 
 const TOTALS_LABEL = /^((grand |sub-?)?totals?|summe|gesamt|合计|总计):?$/i;
@@ -17,14 +18,21 @@ function hasDigit(cell) {
 }
 
 function isUnitOnly(cell) {
-  const unit = findRatingUnit(cell);
   // "VA" and "W" alone are also a state and a region.
-  return unit !== null && /^[kmg]|h$/i.test(unit.symbol) && !/\p{L}/u.test(unit.remainder);
+  return isUnitSymbol(cell) && /^[kmg]|h$/i.test(findRatingUnit(cell).symbol);
 }
 
-/** Whether the row only states the units of the columns, as in "-, -, MWh, MW". */
-function isUnitsRow({ cells }) {
-  return !cells.some(hasDigit) && cells.some(isUnitOnly);
+/** Whether the row states the units of the columns, as in "-, -, MWh, MW, ISO 8601". */
+function isUnitsRow({ cells }, { kind, headerCells }) {
+  const unitCount = cells.filter(isUnitOnly).length;
+  // A site needs no digit, and "KW" and "MW" are also country codes.
+  if (kind === 'sites') return unitCount > 0 && isSeparatorRow({ cells: cells.filter((cell) => !isUnitOnly(cell)) });
+
+  const ratingCells = cells.filter(
+    (cell, index) => isFilled(cell) && isRatingHeader(toHeader(headerCells[index] ?? '')),
+  );
+  if (ratingCells.length > 0 && ratingCells.every(isUnitSymbol)) return true;
+  return unitCount > cells.filter(hasDigit).length;
 }
 
 /** Whether the row has no letter or digit, like a line of dashes under the header. */
@@ -69,13 +77,14 @@ function indexColumns({ headerCells, unitCells, columnCount }) {
 }
 
 /** Returns `{ firstRowNumber, columnIndexesByHeader, dataRows }`. */
-export function findTable(rows, scoreHeaderRow) {
+export function findTable(rows, { kind, scoreHeaderRow }) {
   if (rows.length === 0) return { firstRowNumber: 1, columnIndexesByHeader: new Map(), dataRows: [] };
 
   const { row: firstRow, isHeader } = findFirstRow(rows, scoreHeaderRow);
   const remainingRows = rows.slice(rows.indexOf(firstRow));
   const headerRow = isHeader ? remainingRows.shift() : { cells: [] };
-  const unitCells = remainingRows.length > 0 && isUnitsRow(remainingRows[0]) ? remainingRows.shift().cells : [];
+  const hasUnitsRow = remainingRows.length > 0 && isUnitsRow(remainingRows[0], { kind, headerCells: headerRow.cells });
+  const unitCells = hasUnitsRow ? remainingRows.shift().cells : [];
 
   const isRepeatedHeader = ({ cells }) => isDeepStrictEqual(cells, headerRow.cells);
   const dataRows = remainingRows.filter((row) => !isSeparatorRow(row) && !isRepeatedHeader(row) && !isTotalsRow(row));

@@ -1,7 +1,9 @@
 // Reads the rows of one sheet of an XLSX workbook.
+import { crc32 } from 'node:zlib';
 import { ApiError, createFieldError } from '@cellhaul/domain';
 import { unzipSync, zipSync } from 'fflate';
 import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
+import yauzl from 'yauzl';
 import { appendRow } from './rows.js';
 
 const MAX_UNPACKED_SIZE_MB = 200;
@@ -20,6 +22,16 @@ function assertUnpackedSize(bytes) {
   if (sizeBytes > MAX_UNPACKED_SIZE_MB * 1024 * 1024) {
     const message = `The workbook is larger than ${MAX_UNPACKED_SIZE_MB} MB when unpacked. Save the sheet on its own.`;
     throw new ApiError('FILE_TOO_LARGE', { message });
+  }
+}
+
+/** streamXlsxRows checks no CRC-32, so it would silently skip rows whose bytes were altered. */
+async function assertChecksums(bytes) {
+  const zipFile = await yauzl.fromBufferPromise(Buffer.from(bytes));
+  for await (const entry of zipFile.eachEntry()) {
+    let checksum = 0;
+    for await (const chunk of await zipFile.openReadStreamPromise(entry)) checksum = crc32(chunk, checksum);
+    if (checksum !== entry.crc32) throw new Error(`CRC-32 mismatch in the ZIP entry ${entry.fileName}`);
   }
 }
 
@@ -45,6 +57,7 @@ function toCell(value) {
 
 async function readSheetRows(bytes, requestedSheetName) {
   assertUnpackedSize(bytes);
+  await assertChecksums(bytes);
   const sheetNames = await listVisibleSheetNames(bytes);
   const sheetName = requestedSheetName || sheetNames[0];
   if (!sheetNames.includes(sheetName)) {
