@@ -37,19 +37,59 @@ function isEvidenceRemoved(entry, update) {
   return isTickRemoved || isWaiverRemoved || isNoteRemoved;
 }
 
+/** Whether another user changed `entry` after `update` was made, as happens when `update` was queued offline. */
+function isStaleUpdate({ user, entry, update }) {
+  return Boolean(entry) && entry.byUserId !== user.id && Date.parse(update.at) < Date.parse(entry.at);
+}
+
+/** Whether `update` recorded the result of `entry`. A stale update that did so is no longer stale when repeated. */
+function isRepeatedResult({ user, entry, update }) {
+  if (entry?.byUserId !== user.id || Date.parse(update.at) !== Date.parse(entry.at)) return false;
+  if (update.done && entry.done) return true;
+  if (update.notApplicableReason && update.notApplicableReason === entry.notApplicableReason) return true;
+  return update.measuredValue != null && entry.readings.some(({ id }) => id === update.readingId);
+}
+
+function appendNote(oldNote, note) {
+  if (!oldNote || !note) return oldNote ?? note;
+  return `\n${oldNote}\n`.includes(`\n${note}\n`) ? oldNote : `${oldNote}\n${note}`;
+}
+
+/** Returns the part of `change.update` that applies. A stale update only adds to the entry. */
+function getEffectiveUpdate(change) {
+  const { entry, update } = change;
+  if (!isStaleUpdate(change) && !isRepeatedResult(change)) return update;
+
+  const isOpen = !entry.done && !entry.notApplicableReason;
+  return {
+    ...update,
+    done: (isOpen && update.done) || undefined,
+    notApplicableReason: (isOpen && update.notApplicableReason) || undefined,
+    note: appendNote(entry.note, update.note),
+  };
+}
+
+function findReadingRefusal({ measurement }, { measuredValue, unitSymbol }) {
+  if (measuredValue == null) return null;
+  if (!measurement) return createFieldError({ measuredValue: "This item doesn't take a reading" });
+  if (!unitSymbol || unitSymbol === measurement.unitSymbol) return null;
+
+  const message = `This reading is in ${unitSymbol}, but the item now takes ${measurement.unitSymbol}. Record it again.`;
+  return new ApiError('READING_UNIT_CONFLICT', { message });
+}
+
 /** Returns the ApiError that refuses `update`, or null. `entry` is undefined when the item has none yet. */
 export function findEntryUpdateRefusal({ user, unit, templateItem, entry, update }) {
   if (!canFillChecklist(user, templateItem.stage)) return new ApiError('CHECKLIST_FORBIDDEN');
 
   const item = getSnapshotForUpdate({ templateItem, entry, update });
   if (update.notApplicableReason && !canMarkNotApplicable(item)) return new ApiError('NOT_APPLICABLE_REFUSED');
-  if (update.measuredValue != null && !item.measurement) {
-    return createFieldError({ measuredValue: "This item doesn't take a reading" });
-  }
+  const readingRefusal = findReadingRefusal(item, update);
+  if (readingRefusal) return readingRefusal;
   if (!entry) return null;
 
   if (update.measuredValue === null && entry.measuredValue !== null) return new ApiError('READING_PERMANENT');
-  if (hasLeftStage(unit, templateItem.stage) && isEvidenceRemoved(entry, update)) {
+  if (hasLeftStage(unit, templateItem.stage) && isEvidenceRemoved(entry, getEffectiveUpdate({ user, entry, update }))) {
     return new ApiError('EVIDENCE_LOCKED');
   }
   return null;
@@ -66,7 +106,7 @@ function insertReading(readings, reading) {
  * `update.at` is required, and so is `update.readingId` with a `measuredValue`.
  */
 export function applyEntryUpdate({ user, templateItem, entry, update }) {
-  const { done, note, notApplicableReason, measuredValue, readingId, at } = update;
+  const { done, note, notApplicableReason, measuredValue, readingId, at } = getEffectiveUpdate({ user, entry, update });
   const attribution = { byUserId: user.id, byUserName: user.name, at };
   const item = getSnapshotForUpdate({ templateItem, entry, update });
   const oldEntry = { ...EMPTY_ENTRY, ...entry };
@@ -84,9 +124,10 @@ export function applyEntryUpdate({ user, templateItem, entry, update }) {
   }
 
   // A note, a photo or a repeated tick does not replace the name and time of the person who recorded the result.
-  const isResultChanged =
-    updatedEntry.done !== oldEntry.done ||
-    updatedEntry.notApplicableReason !== oldEntry.notApplicableReason ||
-    hasLatestReading(oldEntry, update);
+  const isStatusChanged =
+    updatedEntry.done !== oldEntry.done || updatedEntry.notApplicableReason !== oldEntry.notApplicableReason;
+  if (!isStatusChanged && isStaleUpdate({ user, entry, update })) return updatedEntry;
+
+  const isResultChanged = isStatusChanged || hasLatestReading(oldEntry, update);
   return isResultChanged || !hasResult(oldEntry) ? { ...updatedEntry, ...attribution } : updatedEntry;
 }

@@ -64,8 +64,8 @@ function isItemRequired(unit, templateItem) {
 }
 
 /**
- * Returns one `{ item, entry, problems }` row for each item of `stage` that `unit` requires or has an entry for.
- * `unit` needs `checklistEntries`, and `stageEvents` when it has left `stage`.
+ * Returns one `{ item, templateItem, entry, problems }` row for each item of `stage` that `unit` requires or has an
+ * entry for. `unit` needs `checklistEntries`, and `stageEvents` when it has left `stage`.
  */
 export function getChecklistRows(unit, templateItems, stage = unit.stage) {
   return templateItems
@@ -76,7 +76,7 @@ export function getChecklistRows(unit, templateItems, stage = unit.stage) {
       if (!isRequired && !entry) return [];
 
       const problems = isRequired ? findItemProblems(templateItem, entry) : [];
-      return [{ item: getEffectiveItem(templateItem, entry), entry, problems }];
+      return [{ item: getEffectiveItem(templateItem, entry), templateItem, entry, problems }];
     });
 }
 

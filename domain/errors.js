@@ -42,6 +42,7 @@ export const ERROR_CATALOGUE = {
   BLOCKING_DEFECT: [409, 'A blocking defect must be resolved first'],
   EVIDENCE_LOCKED: [409, "The unit has left this stage, so its ticks, notes and photos can't be removed"],
   READING_PERMANENT: [409, "A reading can't be removed. Record a new one instead."],
+  READING_UNIT_CONFLICT: [409, "This item's unit of measurement has changed. Record the reading again."],
   NOT_APPLICABLE_REFUSED: [409, "This item can't be marked as not applicable"],
   TEMPLATE_ORDER_CONFLICT: [409, "This stage's checklist has changed. Refresh it and try again."],
   DEFECT_STATUS_CONFLICT: [409, "Someone else has already changed this defect's status"],

@@ -234,3 +234,39 @@ test.each([
 ])('an entry with %j accepts %j after the unit has left the stage', (fields, update) => {
   expect(findRefusalCode({ entry: buildEntry(item, fields), update, stage: 'AcInstallation' })).toBeUndefined();
 });
+
+describe("another user's older update", () => {
+  const at = '2026-03-01T07:00:00.000Z';
+
+  test.each([
+    [{ done: true }, { done: false }],
+    [{ done: true }, { notApplicableReason: 'No DC cables' }],
+    [{ notApplicableReason: 'No DC cables' }, { notApplicableReason: null }],
+    [{ notApplicableReason: 'No DC cables' }, { done: true }],
+    [{ note: 'Dry weather' }, { note: null }],
+  ])('leaves %j unchanged by %j', (fields, update) => {
+    const entry = createEntry(fields);
+
+    expect(updateEntry(entry, { ...update, at })).toEqual(entry);
+  });
+
+  test.each([{}, { done: true }, { notApplicableReason: 'No DC cables' }, { measuredValue: 5 }])(
+    'appends its note once when it is applied twice with %j',
+    (fields) => {
+      const update = { ...fields, note: 'sealed', at };
+
+      const entry = updateEntry(createEntry({ note: 'Not sealed' }), update);
+
+      expect(entry).toMatchObject({ ...fields, note: 'Not sealed\nsealed' });
+      expect(updateEntry(entry, update)).toEqual(entry);
+    },
+  );
+});
+
+test.each([
+  ['MΩ', undefined],
+  [undefined, undefined],
+  ['GΩ', 'READING_UNIT_CONFLICT'],
+])('a reading with the unitSymbol %s has the refusal %s', (unitSymbol, expectedCode) => {
+  expect(findRefusalCode({ update: { measuredValue: 0.8, unitSymbol } })).toBe(expectedCode);
+});

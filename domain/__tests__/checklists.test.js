@@ -76,7 +76,7 @@ describe('getChecklistRows', () => {
   test('omits the items of other stages', () => {
     const rows = getChecklistRows(buildUnit(), [buildTemplateItem({ id: 'other-id', stage: 'Packed' }), item]);
 
-    expect(rows).toEqual([{ item, entry: undefined, problems: ['notTicked'] }]);
+    expect(rows).toEqual([{ item, templateItem: item, entry: undefined, problems: ['notTicked'] }]);
   });
 
   test('shows a completed entry with the text and requirements that it was completed under', () => {

@@ -18,6 +18,7 @@ const MAX_ITEM_TEXT_LENGTH = 500;
 const MAX_UNIT_SYMBOL_LENGTH = 20;
 
 const entryKeyFields = { unitId: createIdSchema('unit'), itemId: createIdSchema('checklist item') };
+const unitSymbolSchema = createTextSchema('unit of measurement', MAX_UNIT_SYMBOL_LENGTH);
 
 export const readingSchema = createNumberSchema('reading', -MAX_READING, MAX_READING);
 
@@ -27,6 +28,7 @@ export const entryUpdateSchema = z.object({
   note: optionalNoteSchema,
   notApplicableReason: createOptionalTextSchema('reason', MAX_NOTE_LENGTH),
   measuredValue: readingSchema.nullish(),
+  unitSymbol: unitSymbolSchema.nullish(),
   readingId: clientIdSchema,
   at: workTimeSchema,
 });
@@ -36,7 +38,7 @@ export const checklistPhotoSchema = z.object({ id: clientIdSchema, ...entryKeyFi
 export const measurementSchema = z
   .object(
     {
-      unitSymbol: createTextSchema('unit of measurement', MAX_UNIT_SYMBOL_LENGTH),
+      unitSymbol: unitSymbolSchema,
       minimum: createNumberSchema('minimum', -MAX_READING, MAX_READING).nullish(),
       maximum: createNumberSchema('maximum', -MAX_READING, MAX_READING).nullish(),
     },

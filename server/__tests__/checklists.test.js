@@ -1,7 +1,9 @@
 // Tests checklist entries and their readings.
 import { randomUUID } from 'node:crypto';
+import { getNextStage, isTickOnlyItem } from '@cellhaul/domain';
 import { describe, expect, test } from 'vitest';
 import { expectApiError, expectFieldError, getIds } from './support/assertions.js';
+import { JPEG_FILE } from './support/files.js';
 import { listAllItems } from './support/requests.js';
 import { createTestContext, UNKNOWN_ID } from './support/testContext.js';
 
@@ -176,4 +178,68 @@ describe('not applicable', () => {
     expectApiError(await updateEntry(unit, tickItem, fields), 409, 'NOT_APPLICABLE_REFUSED');
     expect(await listEntries(unit)).toEqual([]);
   });
+});
+
+describe('work that syncs after a checklist reset', () => {
+  const getPastTime = (minuteCount) => new Date(Date.now() - minuteCount * 60_000).toISOString();
+
+  async function resetChecklist(unit) {
+    await managerClient.post(`/units/${unit.id}/revert`, { fromStage: unit.stage, note: 'Redo', resetChecklist: true });
+    return unit;
+  }
+
+  const seedAdvancedUnit = () => seedAssignedUnit(getNextStage('DcInstallation'));
+
+  test('stores an earlier tick and photo as one superseded entry', async () => {
+    const unit = await resetChecklist(await seedAdvancedUnit());
+    const at = getPastTime(6);
+
+    await updateEntry(unit, tickItem, { done: true, at });
+    await engineerClient.upload('/checklist-photos', { unitId: unit.id, itemId: tickItem.id, at, file: JPEG_FILE });
+
+    expect(await getUnit(unit.id)).toMatchObject({
+      checklistEntries: [],
+      supersededEntries: [{ done: true, at, photoUrls: { length: 1 } }],
+    });
+  });
+
+  test('adds an earlier reading to the superseded entry, not the current one', async () => {
+    const unit = await seedAdvancedUnit();
+    await updateEntry(unit, insulationItem, { done: true, at: getPastTime(120) });
+    await resetChecklist(unit);
+    await updateEntry(unit, insulationItem, { note: 'Cable replaced' });
+
+    await updateEntry(unit, insulationItem, { measuredValue: 5, at: getPastTime(60) });
+
+    expect(await getUnit(unit.id)).toMatchObject({
+      checklistEntries: [{ measuredValue: null }],
+      supersededEntries: [{ done: true, measuredValue: 5 }],
+    });
+  });
+
+  test('stores an earlier bulk tick as a superseded entry', async () => {
+    const unit = await resetChecklist(await seedAdvancedUnit());
+    const itemIds = [dcItems.find(isTickOnlyItem).id];
+
+    await engineerClient.post('/bulk-actions/tick-items', { unitIds: [unit.id], itemIds, at: getPastTime(60) });
+
+    expect(await getUnit(unit.id)).toMatchObject({ checklistEntries: [], supersededEntries: [{ done: true }] });
+  });
+
+  test('counts a tick within the clock tolerance', async () => {
+    const unit = await resetChecklist(await seedAdvancedUnit());
+
+    await updateEntry(unit, tickItem, { done: true, at: getPastTime(4) });
+
+    expect(await listEntries(unit)).toMatchObject([{ done: true }]);
+  });
+});
+
+test("returns 409 for a reading whose unitSymbol is not the item's, and stores nothing", async () => {
+  const unit = await seedAssignedUnit();
+
+  const response = await updateEntry(unit, insulationItem, { measuredValue: 800, unitSymbol: 'kΩ' });
+
+  expectApiError(response, 409, 'READING_UNIT_CONFLICT');
+  expect(await listEntries(unit)).toEqual([]);
 });

@@ -14,6 +14,7 @@ import {
   getNextStage,
   isTickOnlyItem,
 } from '@cellhaul/domain';
+import { applyChecklistResets } from '../checklists/resets.js';
 import { saveEntryChanges } from '../checklists/service.js';
 import { attachDocument } from '../documents/service.js';
 import { addMemberships, lockPlannedShipment } from '../shipments/service.js';
@@ -69,7 +70,10 @@ export async function tickItemsInBulk(transaction, { user, unitIds, itemIds, at 
     unitIds,
     lockedUnits: state.units,
     findRefusal: (unit) => findEntryChangesRefusal(user, getChanges(unit)),
-    applyAction: (units) => saveEntryChanges(transaction, { user, changes: units.flatMap(getChanges) }),
+    applyAction: async (units) => {
+      const changes = await applyChecklistResets(transaction, units.flatMap(getChanges));
+      await saveEntryChanges(transaction, { user, changes });
+    },
   });
 }
 

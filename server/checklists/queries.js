@@ -36,6 +36,19 @@ export function findEntry(database, entryId) {
   return database.queryRow(selectEntries(sql`id = ${entryId}`));
 }
 
+export function listSupersededEntries(database, unitIds) {
+  return database.queryRows(selectEntries(sql`unit_id = ANY(${unitIds}) AND superseded_at IS NOT NULL`));
+}
+
+/** Returns each `{ unitId, stage, at }`, oldest first. `at` equals the `supersededAt` of the entries that it reset. */
+export function listChecklistResets(database, unitIds) {
+  return database.queryRows(sql`
+    SELECT unit_id AS "unitId", new_values ->> 'stage' AS stage, to_iso_time(recorded_at) AS at
+    FROM audit_records
+    WHERE unit_id = ANY(${unitIds}) AND action = 'checklist.reset'
+    ORDER BY recorded_at`);
+}
+
 export async function listEntryPage(database, { unitId, stage, cursor, limit }) {
   const rows = await database.queryRows(sql`
     SELECT ${ENTRY_COLUMNS}, json_build_array(${SORT_COLUMNS}) AS cursor
@@ -52,11 +65,13 @@ export async function listEntryPage(database, { unitId, stage, cursor, limit }) 
 export async function upsertEntries(transaction, entries) {
   await transaction.queryRows(sql`
     INSERT INTO checklist_entries (id, unit_id, item_id, stage, item_snapshot, done, not_applicable_reason, note,
-                                   measured_value, by_user_id, at)
-    SELECT id, "unitId", "itemId", stage, item, done, "notApplicableReason", note, "measuredValue", "byUserId", at
+                                   measured_value, by_user_id, at, superseded_at)
+    SELECT id, "unitId", "itemId", stage, item, done, "notApplicableReason", note, "measuredValue", "byUserId", at,
+           "supersededAt"
     FROM json_to_recordset(${JSON.stringify(entries)})
       AS entry (id uuid, "unitId" uuid, "itemId" uuid, stage stage, item jsonb, done boolean,
-                "notApplicableReason" text, note text, "measuredValue" double precision, "byUserId" uuid, at timestamptz)
+                "notApplicableReason" text, note text, "measuredValue" double precision, "byUserId" uuid, at timestamptz,
+                "supersededAt" timestamptz)
     ON CONFLICT (id) DO UPDATE
     SET item_snapshot = excluded.item_snapshot, done = excluded.done,
         not_applicable_reason = excluded.not_applicable_reason, note = excluded.note,

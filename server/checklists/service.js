@@ -6,6 +6,7 @@ import { insertAuditRecords } from '../audit/queries.js';
 import { getTemplateItem } from '../templates/service.js';
 import { getReadableUnit, lockWritableUnit, markUnitsUpdated } from '../units/access.js';
 import { findCurrentEntry, insertReading, listEntryPage, supersedeCurrentEntries, upsertEntries } from './queries.js';
+import { applyChecklistResets } from './resets.js';
 
 const AUDITED_FIELDS = ['done', 'note', 'notApplicableReason', 'measuredValue'];
 
@@ -15,14 +16,14 @@ export async function listEntries(database, { user, unitId, ...filters }) {
 }
 
 /**
- * Stores `changes`, each `{ unit, templateItem, entry, update }`, and returns the updated entries.
+ * Stores `changes`, each `{ unit, templateItem, entry, update, supersededAt? }`, and returns the updated entries.
  * The caller has locked the units and checked each change with `findEntryUpdateRefusal`.
  */
 export async function saveEntryChanges(transaction, { user, changes }) {
-  const updatedEntries = changes.map(({ unit, templateItem, entry, update }) => ({
+  const updatedEntries = changes.map(({ unit, templateItem, entry, update, supersededAt = null }) => ({
     id: randomUUID(),
     unitId: unit.id,
-    supersededAt: null,
+    supersededAt,
     ...applyEntryUpdate({ user, templateItem, entry, update }),
   }));
   await upsertEntries(transaction, updatedEntries);
@@ -44,7 +45,8 @@ export async function updateEntry(transaction, { user, unitId, itemId, readingId
   const unit = await lockWritableUnit(transaction, { user, unitId });
   const templateItem = await getTemplateItem(transaction, itemId);
   const entry = await findCurrentEntry(transaction, { unitId, itemId });
-  const change = { unit, templateItem, entry, update: { ...fields, readingId } };
+  const update = { ...fields, readingId };
+  const [change] = await applyChecklistResets(transaction, [{ unit, templateItem, entry, update }]);
   const refusal = findEntryUpdateRefusal({ user, ...change });
   if (refusal) throw refusal;
 

@@ -10,7 +10,7 @@ import { ReasonSheet } from '../forms/ReasonSheet.js';
 import { NoteSheet } from './NoteSheet.js';
 import { ReadingSheet } from './ReadingSheet.js';
 
-export function useItemActions({ unitId, row: { item, entry, problems }, mutations, canRemove }) {
+export function useItemActions({ unitId, row: { item, templateItem, entry, problems }, mutations, canRemove }) {
   const { sheet, openSheet } = useSheet();
   const updateEntry = (update) => mutations.updateEntry(item, update);
   const photoCapture = useTask((source) => mutations.addPhotos(item, source));
@@ -26,10 +26,13 @@ export function useItemActions({ unitId, row: { item, entry, problems }, mutatio
     });
   }
 
+  // A new reading is stored under the template's current unit and limits, not those of the entry's snapshot.
+  const readingItem = templateItem.measurement ? templateItem : item;
+  const saveReading = (update) => mutations.updateEntry(readingItem, update);
   const readingAction = {
     title: entry?.measuredValue == null ? readingText.add : readingText.retest,
     icon: 'speedometer',
-    onPress: () => openSheet(ReadingSheet, { item, onSave: updateEntry }),
+    onPress: () => openSheet(ReadingSheet, { item: readingItem, onSave: saveReading }),
   };
   const cameraAction = { title: photoText.takePhoto, icon: 'camera', onPress: () => photoCapture.run('camera') };
   const defectAction = {

@@ -15,9 +15,11 @@ const ENDPOINTS_BY_KIND = {
 };
 
 /** The server stores the record under the action's id, with the time at which the work was done. */
-export function createActionRequest({ id, kind, payload, createdAt }) {
+export function createActionRequest({ id, kind, payload, createdAt, templateItem }) {
   const [method, url] = ENDPOINTS_BY_KIND[kind](payload);
   const idField = kind === 'updateEntry' ? 'readingId' : 'id';
-  const data = method === 'delete' ? undefined : { [idField]: id, at: createdAt, ...payload };
+  // The server refuses a reading whose item has changed to another unit of measurement since.
+  const readingFields = payload.measuredValue != null && { unitSymbol: templateItem.measurement?.unitSymbol };
+  const data = method === 'delete' ? undefined : { [idField]: id, at: createdAt, ...readingFields, ...payload };
   return { method, url, data, headers: { 'Idempotency-Key': id } };
 }
