@@ -46,10 +46,11 @@ export function findStatusChangeRefusal(shipment, status) {
 /** Splits `units` by whether a change to `status` moves them. `toStage` is null for a status that moves none. */
 export function getStatusChangeEffect(units, status) {
   const { fromStage, toStage = null } = STAGE_EFFECTS[status] ?? {};
+  const isMoved = ({ stage, archivedAt }) => stage === fromStage && !archivedAt;
   return {
     toStage,
-    movedUnits: units.filter(({ stage }) => stage === fromStage),
-    unmovedUnits: units.filter(({ stage }) => stage !== fromStage),
+    movedUnits: units.filter(isMoved),
+    unmovedUnits: units.filter((unit) => !isMoved(unit)),
   };
 }
 

@@ -44,3 +44,10 @@ export function getUpdatedQrCode(unit, changes) {
   const isUnchangedSerialCode = qrCode === unit.qrCode && getCodeKey(qrCode) === getCodeKey(unit.serial);
   return qrCode === null || isUnchangedSerialCode ? serial : qrCode;
 }
+
+/** Returns the key of the serial that the label `qrCode` states when it is not `serial`, and null otherwise. */
+export function findOtherSerialKey({ serial, qrCode }) {
+  if (!qrCode || qrCode === serial) return null;
+  const labelSerial = parseScanPayload(qrCode).serial;
+  return labelSerial && getCodeKey(labelSerial) !== getCodeKey(serial) ? getCodeKey(labelSerial) : null;
+}

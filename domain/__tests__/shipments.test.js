@@ -95,3 +95,9 @@ test.each([
 ])('isUnitForAnotherSite for siteId %s and destinationSiteId %s is %s', (siteId, destinationSiteId, isExpected) => {
   expect(isUnitForAnotherSite({ siteId }, { destinationSiteId })).toBe(isExpected);
 });
+
+test('a status change moves no archived unit', () => {
+  const unit = { stage: 'Packed', archivedAt: '2026-03-01T08:00:00.000Z' };
+
+  expect(getStatusChangeEffect([unit], 'InTransit').movedUnits).toEqual([]);
+});

@@ -230,3 +230,13 @@ describe('account changes', () => {
     expect(await disconnection).toBe('io server disconnect');
   });
 });
+
+test("archiving a shipment's unit sends shipment:update", async () => {
+  const unit = await seedUnit({ engineerId });
+  const shipment = await createShipment({ units: [unit] });
+  const listener = await connectListener(engineerClient);
+
+  await fixtures.archiveUnit(unit);
+
+  expect(await listener.getEvents()).toContainEqual(['shipment:update', { shipmentId: shipment.id }]);
+});

@@ -68,5 +68,22 @@ test('stores a receipt that names a unit that was archived meanwhile', async () 
 
   const response = await addReceipt(warehouseClient, shipment, units);
 
-  expect(response).toMatchObject({ status: 201, body: { receivedUnitIds: [units[0].id], missingUnitIds: [] } });
+  expect(response).toMatchObject({ status: 201, body: { receivedUnitIds: getIds(units), missingUnitIds: [] } });
 });
+
+test.each([[['InTransit']], [['InTransit', 'Delivered']]])(
+  'keeps archived units in the receipt and the unit list after the statuses %j',
+  async (statuses) => {
+    const units = await seedUnits(2);
+    const shipment = await createShipment({ units, statuses });
+    const { body: receipt } = await addReceipt(warehouseClient, shipment, [units[0]]);
+
+    for (const unit of units) await archiveUnit(unit);
+
+    expect(await getShipment(shipment.id)).toMatchObject({
+      receipts: [receipt],
+      unitCount: 2,
+      units: units.map(({ id, serial }) => ({ id, serial })),
+    });
+  },
+);

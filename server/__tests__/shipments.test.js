@@ -217,3 +217,14 @@ describe('reading', () => {
     expectApiError(await engineerClient.get(`/shipments/${id}`), 403, 'SHIPMENT_NOT_ASSIGNED');
   });
 });
+
+test.each(['Delivered', 'Cancelled'])('a %s shipment lists only the unit archived after it ended', async (status) => {
+  const units = await seedUnits(2);
+  const shipment = await createShipment({ units, statuses: ['InTransit'] });
+
+  await archiveUnit(units[0]);
+  await warehouseClient.post(`/shipments/${shipment.id}/status`, { status });
+  await archiveUnit(units[1]);
+
+  expect(await getShipment(shipment.id)).toMatchObject({ unitCount: 1, units: [{ id: units[1].id }] });
+});

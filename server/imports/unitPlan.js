@@ -1,5 +1,13 @@
 // Decides what an import does with each valid unit row. A dry run and a real run share this plan.
-import { createFieldError, getCodeKey, hasPermission } from '@cellhaul/domain';
+import {
+  createFieldError,
+  findOtherSerialKey,
+  getCodeKey,
+  hasPermission,
+  indexUnitsByCodeKey,
+  resolveScannedUnit,
+} from '@cellhaul/domain';
+import { listUnitsByCodeKeys } from '../units/queries.js';
 import { getSerialsByCodeKey, listSiteNames } from './queries.js';
 import { createSiteIndex, getNameKey } from './siteIndex.js';
 
@@ -13,11 +21,17 @@ function describeCode(field, { serial }) {
   return field === 'serial' ? `The serial number ${serial}` : 'This label code';
 }
 
+async function indexLabelOwners(database, serialKeys) {
+  return indexUnitsByCodeKey(serialKeys.length > 0 ? await listUnitsByCodeKeys(database, serialKeys) : []);
+}
+
 /** Returns `{ newRecords, existingCount, errors }`. Of the rows that share a serial or label code, the first counts. */
 async function findNewRecords(database, records) {
   const codesByIndex = records.map(({ fields }) => listCodes(fields));
   const codeKeys = codesByIndex.flat().map(({ codeKey }) => codeKey);
   const serialsByCodeKey = await getSerialsByCodeKey(database, codeKeys);
+  const otherSerialKeys = records.map(({ fields }) => findOtherSerialKey(fields));
+  const labelOwnersByCodeKey = await indexLabelOwners(database, otherSerialKeys.filter(Boolean));
 
   const rowNumbersByCodeKey = new Map();
   const newRecords = [];
@@ -39,8 +53,16 @@ async function findNewRecords(database, records) {
       addError(usedCode, `already identifies unit ${ownerSerial}`);
       continue;
     }
+    const labelOwner = !usedCode && otherSerialKeys[index] && resolveScannedUnit(fields.qrCode, labelOwnersByCodeKey);
+    if (labelOwner) {
+      addError({ field: 'qrCode' }, `already identifies unit ${labelOwner.serial}`);
+      continue;
+    }
     for (const { codeKey } of codes) rowNumbersByCodeKey.set(codeKey, rowNumber);
-    if (!usedCode) newRecords.push(record);
+    if (usedCode) continue;
+
+    newRecords.push(record);
+    labelOwnersByCodeKey.set(codes[0].codeKey, { serial: fields.serial, qrCode: fields.qrCode ?? fields.serial });
   }
   return { newRecords, existingCount: records.length - newRecords.length - errors.length, errors };
 }

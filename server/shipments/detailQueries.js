@@ -1,7 +1,7 @@
 // SQL for a shipment detail: the shipment with its units, timeline, receipts and route, within the user's scope.
 import { hasPermission } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
-import { buildListedUnitCondition, selectJsonRow, selectJsonRows, selectUserName } from '../database/fragments.js';
+import { selectJsonRow, selectJsonRows, selectUserName } from '../database/fragments.js';
 import { selectLatestPosition, selectRoute } from '../tracking/queries.js';
 import { UNIT_VERSION } from '../units/detailQueries.js';
 import { UNIT_COLUMNS } from '../units/queries.js';
@@ -28,10 +28,11 @@ function selectUnits(user) {
     ORDER BY units.serial_key`;
 }
 
+/** Each id is one of the shipment's `units`, where the app finds its serial. */
 function selectReceiptUnitIds(user, isReceived) {
   return sql`ARRAY(
-    SELECT units.id FROM receipt_units JOIN units ON units.id = receipt_units.unit_id
-    WHERE receipt_id = receipts.id AND is_received = ${isReceived} AND ${buildListedUnitCondition(user)}
+    SELECT units.id ${selectFromShipmentUnits(user, sql`receipts.shipment_id`)}
+      AND units.id IN (SELECT unit_id FROM receipt_units WHERE receipt_id = receipts.id AND is_received = ${isReceived})
     ORDER BY units.serial_key
   )`;
 }
@@ -55,7 +56,10 @@ export function findReceipt(database, { user, receiptId }) {
 }
 
 export function findShipmentDetail(database, { user, shipmentId }) {
-  const unitVersions = sql`(SELECT ${aggregateVersions(UNIT_VERSION)} ${selectFromShipmentUnits(user, SHIPMENT_ID)})`;
+  // The offline manifest computes the same version, and reads no archived unit.
+  const unitVersions = sql`(
+    SELECT ${aggregateVersions(UNIT_VERSION)} ${selectFromShipmentUnits(user, SHIPMENT_ID)} AND units.archived_at IS NULL
+  )`;
   return database.queryRow(sql`
     SELECT ${selectShipmentColumns(user)},
            ${selectJsonRows(selectUnits(user))} AS units,

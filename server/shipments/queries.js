@@ -4,17 +4,30 @@ import sql from 'sql-template-tag';
 import {
   ALWAYS,
   buildFilterCondition,
-  buildListedUnitCondition,
+  buildScopeCondition,
   buildSearchCondition,
   selectUserName,
 } from '../database/fragments.js';
 import { buildDescendingCursorCondition, createPage } from '../database/pagination.js';
 
-/** The FROM and WHERE clauses for the units of a shipment that `user` may read. */
+/**
+ * The FROM and WHERE clauses for the units of a shipment that `user` may read. An archived unit is included when the
+ * shipment ended before it was archived, or when one of the shipment's receipts names it.
+ */
 export function selectFromShipmentUnits(user, shipmentId) {
   return sql`
     FROM shipment_units JOIN units ON units.id = shipment_units.unit_id
-    WHERE shipment_units.shipment_id = ${shipmentId} AND ${buildListedUnitCondition(user)}`;
+    WHERE shipment_units.shipment_id = ${shipmentId} AND ${buildScopeCondition(user)} AND (
+      units.archived_at IS NULL
+      OR units.archived_at >= (
+        SELECT status_changed_at FROM shipments AS ended_shipments
+        WHERE ended_shipments.id = shipment_units.shipment_id AND ended_shipments.status IN ('Delivered', 'Cancelled')
+      )
+      OR units.id = ANY(ARRAY(
+        SELECT receipt_units.unit_id FROM receipts JOIN receipt_units ON receipt_units.receipt_id = receipts.id
+        WHERE receipts.shipment_id = shipment_units.shipment_id
+      ))
+    )`;
 }
 
 export function selectShipmentColumns(user) {
@@ -31,7 +44,11 @@ export function selectShipmentColumns(user) {
 /** The condition on `shipments` for those that `user` may read. */
 function buildShipmentScopeCondition(user) {
   if (hasPermission(user, 'readAllUnits')) return ALWAYS;
-  return sql`EXISTS (SELECT ${selectFromShipmentUnits(user, sql`shipments.id`)})`;
+  // The subqueries make the plan start from the user's units. As a join, it can test every shipment in turn.
+  return sql`shipments.id = ANY(ARRAY(
+    SELECT DISTINCT shipment_id FROM shipment_units
+    WHERE unit_id = ANY(ARRAY(SELECT id FROM units WHERE ${buildScopeCondition(user)}))
+  )) AND (SELECT EXISTS (SELECT ${selectFromShipmentUnits(user, sql`shipments.id`)}))`;
 }
 
 export const CHECKPOINT_COLUMNS = sql`
@@ -77,6 +94,16 @@ export function listCarriedUnits(database, { shipmentId, unitIds }) {
   return database.queryRows(sql`
     SELECT id, assigned_engineer_id AS "assignedEngineerId" FROM units
     WHERE id = ANY(${unitIds}) AND id IN (SELECT unit_id FROM shipment_units WHERE shipment_id = ${shipmentId})`);
+}
+
+/** Returns `{ shipmentId, members }` for each shipment that holds or has carried any of `units`. */
+export function listShipmentsOfUnits(database, units) {
+  return database.queryRows(sql`
+    SELECT shipment_units.shipment_id AS "shipmentId",
+           json_agg(json_build_object('assignedEngineerId', units.assigned_engineer_id)) AS members
+    FROM shipment_units JOIN units ON units.id = shipment_units.unit_id
+    WHERE shipment_units.unit_id = ANY(${units.map(({ id }) => id)})
+    GROUP BY shipment_units.shipment_id`);
 }
 
 /** A transaction locks the shipment before it locks any of its units. */
@@ -137,7 +164,7 @@ export function insertCheckpoint(transaction, checkpoint) {
     RETURNING ${CHECKPOINT_COLUMNS}`);
 }
 
-/** Marks each unit of the shipment that `user` may read as received or missing. */
+/** Marks `receivedUnitIds`, archived or not, as received, and the other units that `user` may read as missing. */
 export async function insertReceipt(transaction, { user, id, shipmentId, receivedUnitIds, unexpectedCodes, at }) {
   await transaction.queryRows(sql`
     WITH inserted_receipt AS (
@@ -145,5 +172,9 @@ export async function insertReceipt(transaction, { user, id, shipmentId, receive
       VALUES (${id}, ${shipmentId}, ${unexpectedCodes}, ${user.id}, ${at})
     )
     INSERT INTO receipt_units (receipt_id, unit_id, is_received)
-    SELECT ${id}, units.id, units.id = ANY(${receivedUnitIds}) ${selectFromShipmentUnits(user, shipmentId)}`);
+    SELECT ${id}, units.id, units.id = ANY(${receivedUnitIds})
+    FROM (
+      SELECT units.id ${selectFromShipmentUnits(user, shipmentId)}
+      UNION SELECT unnest(${receivedUnitIds}::uuid[])
+    ) AS units`);
 }

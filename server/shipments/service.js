@@ -19,6 +19,7 @@ import {
   deletePlannedMemberships,
   insertMemberships,
   insertShipment,
+  listCarriedUnits,
   listShipmentMembers,
   updateShipmentFields,
 } from './queries.js';
@@ -39,7 +40,8 @@ export async function getShipmentDetail(database, { user, shipmentId }) {
   const shipment = await findShipmentDetail(database, { user, shipmentId });
   assertShipmentAccess(user, shipment);
 
-  const isMovable = ({ stage }) => isShipmentActive(shipment) && SHIPMENT_SOURCE_STAGES.includes(stage);
+  const isMovable = ({ stage, archivedAt }) =>
+    isShipmentActive(shipment) && !archivedAt && SHIPMENT_SOURCE_STAGES.includes(stage);
   const openItemIdsByUnitId = await getOpenItemIdsByUnitId(database, shipment.units.filter(isMovable));
   const units = shipment.units.map((unit) => ({ ...unit, openItemIds: openItemIdsByUnitId.get(unit.id) ?? [] }));
   return { ...shipment, units };
@@ -94,7 +96,8 @@ export async function removeShipmentUnit(transaction, { user, shipmentId, unitId
 async function replaceShipmentUnits(transaction, { user, shipmentId, unitIds }) {
   const members = await listShipmentMembers(transaction, shipmentId);
   const memberIds = members.map(({ id }) => id);
-  const addedUnitIds = unitIds.filter((id) => !memberIds.includes(id));
+  const carriedUnits = await listCarriedUnits(transaction, { shipmentId, unitIds });
+  const addedUnitIds = unitIds.filter((unitId) => !carriedUnits.some(({ id }) => id === unitId));
   const removedUnitIds = memberIds.filter((id) => !unitIds.includes(id));
   if (addedUnitIds.length + removedUnitIds.length === 0) return;
 

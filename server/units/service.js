@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   createFieldError,
+  findOtherSerialKey,
   getScanCodeKeys,
   getUpdatedQrCode,
   hasPermission,
@@ -12,8 +13,8 @@ import {
 } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
-import { createAssignmentEvent } from '../events/events.js';
-import { deletePlannedMemberships } from '../shipments/queries.js';
+import { createAssignmentEvent, createShipmentEvent } from '../events/events.js';
+import { deletePlannedMemberships, listShipmentsOfUnits } from '../shipments/queries.js';
 import { findUser } from '../users/queries.js';
 import { addUnitUpdateEvents, assertUnitAccess, lockWritableUnit } from './access.js';
 import { findUnitDetail } from './detailQueries.js';
@@ -63,6 +64,15 @@ export async function lookUpUnit(database, { user, code }) {
   return unit;
 }
 
+/** unit_codes_pkey refuses an equal code, but not a `qrCode` that resolves to another unit by its parsed serial. */
+async function assertLabelUnused(database, unit) {
+  const serialKey = findOtherSerialKey(unit);
+  if (!serialKey) return;
+
+  const owner = resolveScannedUnit(unit.qrCode, indexUnitsByCodeKey(await listUnitsByCodeKeys(database, [serialKey])));
+  if (owner && owner.id !== unit.id) throw new ApiError('UNIT_ALREADY_REGISTERED');
+}
+
 /** Registers one unit for each element of `unitFields`, which `unitSchema` has parsed. Returns their ids. */
 export async function registerUnits(transaction, { user, unitFields }) {
   const units = unitFields.map((fields) => ({ ...fields, id: randomUUID(), qrCode: fields.qrCode ?? fields.serial }));
@@ -72,6 +82,7 @@ export async function registerUnits(transaction, { user, unitFields }) {
 }
 
 export async function registerUnit(transaction, { user, ...fields }) {
+  await assertLabelUnused(transaction, fields);
   const [unitId] = await registerUnits(transaction, { user, unitFields: [fields] });
   const unit = await findUnit(transaction, unitId);
   addUnitUpdateEvents(transaction, [unit]);
@@ -85,6 +96,7 @@ export async function updateUnit(transaction, { user, unitId, ...changes }) {
   const unit = await lockWritableUnit(transaction, { user, unitId });
   const qrCode = getUpdatedQrCode(unit, changes);
   const updatedUnit = await updateUnitFields(transaction, { ...unit, ...changes, qrCode });
+  if (qrCode !== unit.qrCode) await assertLabelUnused(transaction, updatedUnit);
   await updateUnitCodes(transaction, updatedUnit);
 
   await auditUnitChanges(transaction, { user, action: 'unit.update', units: [unit], updatedUnits: [updatedUnit] });
@@ -123,6 +135,9 @@ export async function assignUnit(transaction, { user, unitId, engineerId }) {
 }
 
 export async function archiveUnits(transaction, { user, units, reason }) {
+  for (const { shipmentId, members } of await listShipmentsOfUnits(transaction, units)) {
+    transaction.addEvent(createShipmentEvent('shipment:update', shipmentId, members));
+  }
   await deletePlannedMemberships(transaction, units);
   // Registering locks unit_counts before unit_codes. The reverse order here would deadlock with it.
   const updatedUnits = await updateUnitsAsArchived(transaction, units, reason);

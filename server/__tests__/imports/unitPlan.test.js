@@ -119,3 +119,15 @@ describe('sites', () => {
     expectFieldError(await importUnits('Serial\nST-0011', { siteId: UNKNOWN_ID }), 'defaultValues');
   });
 });
+
+test('rejects a label code whose parsed serial is that of a stored unit or an earlier row', async () => {
+  await seedUnit({ serial: 'SN-777' });
+  const rows = ['SN-778,https://m.example/w?sn=SN-777', 'SN-779,', 'SN-780,https://m.example/w?sn=SN-779'];
+
+  const { body } = await importUnits(['Serial,Label code', ...rows].join('\n'));
+
+  expect(body.errors).toEqual([
+    { rowNumber: 2, field: 'qrCode', message: 'This label code already identifies unit SN-777' },
+    { rowNumber: 4, field: 'qrCode', message: 'This label code already identifies unit SN-779' },
+  ]);
+});
