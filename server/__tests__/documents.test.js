@@ -183,3 +183,13 @@ describe('replacing', () => {
     expect(getIds(await listDocuments(otherUnit))).toEqual([id]);
   });
 });
+
+test('stores a second replacement of one document', async () => {
+  const unit = await seedUnit();
+  const { id } = await createDocument(unit, { status: 'Rejected' });
+
+  await uploadDocument(unit, { replacesDocumentId: id });
+  await uploadDocument(unit, { replacesDocumentId: id });
+
+  expect(await listDocuments(unit)).toMatchObject([{ replacesDocumentId: id }, { replacesDocumentId: id }, { id }]);
+});

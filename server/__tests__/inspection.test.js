@@ -76,6 +76,7 @@ test.each([
   ['report.html', 'report.html.pdf'],
   ['re\r\nport\u202e.pdf', 'report.pdf'],
   [' ', 'file.pdf'],
+  ['../2026\\report.pdf', '.._2026_report.pdf'],
 ])('names a PDF that was uploaded as %j %j', async (name, expectedName) => {
   expect((await inspectDocument({ name, bytes: pdfBytes })).name).toBe(expectedName);
 });

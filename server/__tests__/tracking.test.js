@@ -206,3 +206,18 @@ describe('the OsmAnd protocol', () => {
     expectFieldError(await sendReport(await createToken(await createShipment()), query), fieldName);
   });
 });
+
+test.each([
+  ['false', 0],
+  ['False', 0],
+  ['0', 0],
+  ['true', 1],
+  ['1', 1],
+])('a report with valid=%s stores %d positions', async (valid, expectedCount) => {
+  const shipment = await createShipment();
+
+  const response = await sendReport(await createToken(shipment), `lat=51.9&lon=1.3&valid=${valid}`);
+
+  expect(response.status).toBe(200);
+  expect(await listPositions(shipment)).toHaveLength(expectedCount);
+});

@@ -5,8 +5,10 @@ export const DEFAULT_POOL_SIZE = 20;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 120_000;
 // A host that fails sends no TCP reset. This timeout frees the client of a lost database, and the locks of a lost server.
-const PEER_TIMEOUT_MS = 120_000;
+// It exceeds STATEMENT_TIMEOUT_MS because it cancels nothing: a ROLLBACK would queue behind the blocked statement.
+const PEER_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 5000;
 // JIT compilation costs these statements more than it saves. The default random_page_cost of 4 describes a spinning
 // disk, and makes the planner read the whole users table for each name.
 const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
@@ -25,6 +27,7 @@ export function createPool({ databaseUrl, poolSize = DEFAULT_POOL_SIZE, logger }
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: PEER_TIMEOUT_MS,
     idle_in_transaction_session_timeout: PEER_TIMEOUT_MS,
     options: PLANNER_OPTIONS,

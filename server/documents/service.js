@@ -60,10 +60,16 @@ export async function attachDocument(transaction, { user, units, id = randomUUID
   return newDocument;
 }
 
-/** A replacement goes to the units of the document that it replaces, so a shared certificate is replaced once. */
+/**
+ * A replacement goes to the units of the document that it replaces, so a shared certificate is replaced once.
+ * A second replacement is accepted, because it can have been queued offline before the first was stored.
+ */
 async function getReplacementUnitIds(transaction, { unitId, documentId }) {
   const replacedDocument = await findUnitDocument(transaction, { unitId, documentId });
   if (!replacedDocument) throw createFieldError({ replacesDocumentId: "This unit doesn't have that document" });
+  if (replacedDocument.type === 'Handover') {
+    throw createFieldError({ replacesDocumentId: "An upload can't replace a handover. Generate a new one." });
+  }
   if (replacedDocument.status !== 'Rejected') throw new ApiError('DOCUMENT_NOT_REJECTED');
   return listDocumentUnitIds(transaction, documentId);
 }

@@ -40,10 +40,13 @@ function truncateText(text, sizeBytes) {
   return text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(sizeBytes)).read);
 }
 
-/** Returns `name` without control characters, and ending in an extension of `contentType`. */
+/** Returns `name` without control characters and path separators, and ending in an extension of `contentType`. */
 function normalizeFileName(name, contentType) {
   const extensions = EXTENSIONS_BY_CONTENT_TYPE[contentType];
-  const printableName = name.replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '').trim();
+  const printableName = name
+    .replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '')
+    .replace(/[/\\]/g, '_')
+    .trim();
   const extension = path.extname(printableName);
   const hasValidExtension = extensions.includes(extension.toLowerCase());
 

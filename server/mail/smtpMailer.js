@@ -1,22 +1,28 @@
 // Sends e-mail through SMTP.
-import { ApiError } from '@cellhaul/domain';
+import { ApiError, createFieldError } from '@cellhaul/domain';
 import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 8000;
 
 /** Returns a mailer: `{ sendMail({ to, subject, text }) }`. */
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
-  // nodemailer ignores other transport options beside a URL, and reads them from its query instead.
-  const url = new URL(smtpUrl);
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!url.searchParams.has(option)) url.searchParams.set(option, SMTP_TIMEOUT_MS);
-  }
-  const transport = nodemailer.createTransport(url.href, { from: mailFrom });
+  const transport = nodemailer.createTransport(
+    {
+      url: smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from: mailFrom },
+  );
 
   async function sendMail(message) {
     try {
       await transport.sendMail(message);
     } catch (cause) {
+      if (cause.command === 'RCPT TO' && cause.responseCode >= 500) {
+        throw createFieldError({ email: 'The mail server refused this address. Check its spelling.' });
+      }
       throw new ApiError('MAIL_UNAVAILABLE', { cause });
     }
   }

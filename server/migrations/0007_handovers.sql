@@ -24,7 +24,9 @@ BEGIN
           ARRAY(SELECT id FROM checklist_readings WHERE entry_id = entries.id AND measured_value IS NOT NULL ORDER BY id)
         )
         FROM checklist_entries AS entries
-        WHERE unit_id = units.id AND superseded_at IS NULL AND entries.stage <> 'ActiveOperation'
+        WHERE unit_id = units.id AND superseded_at IS NULL
+          -- A failed reading at any stage makes a handover a draft.
+          AND (entries.stage <> 'ActiveOperation' OR measured_value IS NOT NULL)
         ORDER BY item_id
       ),
       ARRAY(

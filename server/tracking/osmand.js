@@ -24,6 +24,7 @@ export const osmAndParametersSchema = z
     lon: z.string(),
     location: z.string(),
     timestamp: z.string(),
+    valid: z.string(),
   })
   .partial();
 
@@ -41,7 +42,10 @@ function normalizeTimestamp(timestamp) {
 }
 
 function readParameters(parameters) {
-  const { id, deviceid, lat, lon, location, timestamp } = parseFields(osmAndParametersSchema, parameters);
+  const { id, deviceid, lat, lon, location, timestamp, valid } = parseFields(osmAndParametersSchema, parameters);
+  // A tracker without a GPS fix sends stale or zero coordinates.
+  if (/^(false|0)$/i.test(valid)) return { id: id ?? deviceid };
+
   const [latitude, longitude] = (location?.split(',') ?? [lat, lon]).map(parseCoordinate);
   return { id: id ?? deviceid, latitude, longitude, timestamp: normalizeTimestamp(timestamp) };
 }

@@ -1,8 +1,9 @@
 // Tests the pool, transactions and error translation when PostgreSQL fails.
 import sql from 'sql-template-tag';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createDatabase } from '../../database/database.js';
 import { translateDatabaseError } from '../../database/errors.js';
+import { createPool } from '../../database/pool.js';
 import { createTestServer } from '../support/testServer.js';
 import { startInstance, waitForEventRelay } from './support/instance.js';
 import { connectSocket, startTcpProxy } from './support/network.js';
@@ -98,4 +99,14 @@ test.each([
 
 test('does not translate a syntax error', () => {
   expect(translateDatabaseError({ code: '42601' })).toBeNull();
+});
+
+test('sets a statement_timeout of 2 minutes, below query_timeout', async () => {
+  const pool = createPool({ databaseUrl: server.databaseUrl, logger: console });
+  onTestFinished(() => pool.end());
+
+  const { rows } = await pool.query('SHOW statement_timeout');
+
+  expect(rows).toEqual([{ statement_timeout: '2min' }]);
+  expect(pool.options.query_timeout).toBeGreaterThan(120_000);
 });

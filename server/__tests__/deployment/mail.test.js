@@ -32,3 +32,16 @@ test("keeps a user's name out of the headers and the envelope", async () => {
   expect(to).toEqual(['engineer@example.com']);
   expect(source.split('\r\n\r\n')[0]).not.toContain('other@example.com');
 });
+
+test.each([
+  ['onRcptTo', 550, { status: 400, details: { fields: { email: expect.any(String) } } }],
+  ['onRcptTo', 450, { status: 503 }],
+  ['onMailFrom', 550, { status: 503 }],
+])('translates a refusal in %s with the SMTP code %d', async (handlerName, responseCode, expectedError) => {
+  const { url } = await startSmtpServer({
+    [handlerName]: (_address, _session, callback) => callback(Object.assign(new Error('Refused'), { responseCode })),
+  });
+  const mailer = createSmtpMailer({ smtpUrl: url, mailFrom });
+
+  await expect(mailer.sendMail({ to: 'engineer@example.com', text: 'Text' })).rejects.toMatchObject(expectedError);
+});

@@ -1,6 +1,8 @@
 // Tests the readiness of a site's units through the API.
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
+import { expectFieldError } from '../support/assertions.js';
+import { createPdfFile } from '../support/files.js';
 import { createHandoverFixtures } from '../support/handoverFixtures.js';
 import { createTestServer } from '../support/testServer.js';
 
@@ -82,4 +84,25 @@ test.each(['readiness', 'acceptances', 'package'])("refuses a site's %s to opera
   const operationsClient = await server.createClient('operations');
 
   expect((await operationsClient.get(`/sites/${site.id}/${resource}`)).status).toBe(403);
+});
+
+test('a failed reading at ActiveOperation outdates the handover and prevents its acceptance', async () => {
+  const site = await createSite();
+  const unit = await createCommissionedUnit({ siteId: site.id });
+  const handover = await createHandover(unit);
+  const itemFields = { stage: 'ActiveOperation', text: 'Insulation', measurement: { unitSymbol: 'MΩ', minimum: 1 } };
+  const { body: item } = await managerClient.post('/checklist-template-items', itemFields);
+
+  await fixtures.updateEntry(unit, item, { measuredValue: 0.8 });
+
+  expect((await listReadiness(site)).items).toMatchObject([{ isReady: false, problem: 'handoverOutdated' }]);
+  expect((await fixtures.postAcceptance(site, [handover])).body.code).toBe('ACCEPTANCE_REFUSED');
+});
+
+test('an upload cannot replace a rejected handover', async () => {
+  const unit = await createCommissionedUnit();
+  const handover = await fixtures.rejectDocument(await createHandover(unit));
+  const fields = { type: 'Other', file: createPdfFile(), replacesDocumentId: handover.id };
+
+  expectFieldError(await managerClient.upload(`/units/${unit.id}/documents`, fields), 'replacesDocumentId');
 });

@@ -54,11 +54,12 @@ export async function startTcpProxy(targetUrl, defaultPort) {
 }
 
 /** `messages` holds `{ from, to, source }` for each message that the server has accepted. */
-export async function startSmtpServer() {
+export async function startSmtpServer(options) {
   const messages = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    ...options,
     async onData(stream, { envelope }, callback) {
       const to = envelope.rcptTo.map(({ address }) => address);
       messages.push({ from: envelope.mailFrom.address, to, source: await text(stream) });
