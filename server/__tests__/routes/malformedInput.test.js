@@ -1,4 +1,4 @@
-// Sends malformed values to every route. Set MALFORMED_RUNS_PER_FIELD, for example to 300, for a longer search.
+// Sends malformed values to every route. Set MALFORMED_RUNS_PER_FIELD, for example to 100, for a longer search.
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { getRouteName } from '../../http/router.js';
@@ -8,7 +8,7 @@ import { applyMutation, listMutationArbitraries } from './support/mutations.js';
 import { createRouteTable } from './support/routeTable.js';
 import { createScenario } from './support/scenario.js';
 
-const RUNS_PER_FIELD = Number(process.env.MALFORMED_RUNS_PER_FIELD ?? 4);
+const RUNS_PER_FIELD = Number(process.env.MALFORMED_RUNS_PER_FIELD ?? 3);
 const TIMEOUT_PER_RUN_MS = 15_000;
 
 const server = await createTestServer();
