@@ -6,10 +6,11 @@ import { DownloadError } from './errors.js';
 import { getUniqueFileName, sanitizeFileName } from './fileNames.js';
 
 const CACHE_DIRECTORY_NAME = 'files';
+const LIBRARY_CACHE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 // Android's code, then that of iOS.
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
-// expo-file-system reports the HTTP status only in its message, with a colon on Android.
-const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
+// expo-file-system reports the HTTP status only in its message.
+const HTTP_STATUS_PATTERN = /HTTP (\d{3})/;
 
 /** Returns an unwritten File in a new cache subdirectory, so that equal names never collide. */
 export function createCacheFile(fileName) {
@@ -54,7 +55,8 @@ async function appendToForm(formData, fieldName, file) {
 async function download({ url, headers = {}, fileName }) {
   const destination = createCacheFile(sanitizeFileName(fileName));
   try {
-    await File.downloadFileAsync(url, destination, { headers });
+    // On Android a task tolerates 60 s without data; File.downloadFileAsync tolerates only 10 s.
+    await File.createDownloadTask(url, destination, { headers, sessionType: 'foreground' }).downloadAsync();
     return destination.uri;
   } catch (error) {
     // Android leaves the bytes of an interrupted download.
@@ -70,10 +72,12 @@ async function copyToCache(sourceUri, fileName) {
   return destination.uri;
 }
 
-/** Deletes the downloaded and generated files, and the photos that expo-image has cached. */
+/** Deletes the downloaded, picked and generated files, and the photos that expo-image has cached. */
 async function clearCache() {
-  const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
-  if (directory.exists) directory.delete();
+  for (const name of [CACHE_DIRECTORY_NAME, ...LIBRARY_CACHE_DIRECTORY_NAMES]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 

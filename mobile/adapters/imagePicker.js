@@ -1,5 +1,5 @@
 // Photos from the camera and the library, converted to JPEG and scaled down.
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { PermissionDeniedError } from './errors.js';
@@ -20,6 +20,8 @@ async function convertAsset(asset) {
     nativeObjects.push(resizedImage);
 
     const { uri } = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // The picker's full-size copy would otherwise stay on the phone. A file outside the cache is not the app's.
+    if (asset.uri.startsWith(Paths.cache.uri)) new File(asset.uri).delete();
     return { uri, name: createPhotoName(), mimeType: 'image/jpeg', sizeBytes: new File(uri).size };
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());

@@ -74,17 +74,23 @@ describe('appendToForm', () => {
 });
 
 describe('download', () => {
+  function stubDownloadTask(runDownload = async () => {}) {
+    return jest
+      .spyOn(File, 'createDownloadTask')
+      .mockImplementation((_url, destination) => ({ downloadAsync: () => runDownload(destination) }));
+  }
+
   test('passes the headers and returns the destination URI', async () => {
-    const downloadFile = jest.spyOn(File, 'downloadFileAsync').mockResolvedValue();
+    const createTask = stubDownloadTask();
 
     const uri = await files.download(DOWNLOAD);
 
-    const expectedOptions = { headers: DOWNLOAD.headers };
-    expect(downloadFile).toHaveBeenCalledWith(DOWNLOAD.url, expect.objectContaining({ uri }), expectedOptions);
+    const expectedOptions = { headers: DOWNLOAD.headers, sessionType: 'foreground' };
+    expect(createTask).toHaveBeenCalledWith(DOWNLOAD.url, expect.objectContaining({ uri }), expectedOptions);
   });
 
   test('sanitizes fileName', async () => {
-    jest.spyOn(File, 'downloadFileAsync').mockResolvedValue();
+    stubDownloadTask();
 
     const uri = await files.download({ ...DOWNLOAD, fileName: 'UN 38.3/2026.pdf' });
 
@@ -92,24 +98,24 @@ describe('download', () => {
   });
 
   test.each([
-    ['Unable to download a file: response has status: 403', 403],
-    ['Unable to download a file: response has status 404', 404],
+    ['Unable to download a file: HTTP 403', 403],
+    ['Unable to download a file: server returned HTTP 404', 404],
     ['The request timed out.', null],
   ])('converts "%s" to a DownloadError with status %s', async (message, status) => {
-    jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error(message));
+    stubDownloadTask(() => Promise.reject(new Error(message)));
 
     await expect(files.download(DOWNLOAD)).rejects.toMatchObject({ name: 'DownloadError', status });
   });
 
   test('deletes a partial file', async () => {
-    const downloadFile = jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
+    const createTask = stubDownloadTask(async (destination) => {
       destination.write('partial');
       throw new Error('Connection reset');
     });
 
     await expect(files.download(DOWNLOAD)).rejects.toThrow();
 
-    const [, destination] = downloadFile.mock.lastCall;
+    const [, destination] = createTask.mock.lastCall;
     expect(destination.exists).toBe(false);
   });
 });

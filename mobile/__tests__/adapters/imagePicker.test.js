@@ -29,6 +29,15 @@ beforeEach(() => {
 });
 
 describe('takePhoto', () => {
+  test("deletes the picker's copy in the cache directory", async () => {
+    const pickedFile = createSourceFile('original');
+    ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri: pickedFile.uri }] });
+
+    await imagePicker.takePhoto();
+
+    expect(pickedFile.exists).toBe(false);
+  });
+
   test('returns the photo as a JPEG file', async () => {
     const { image, uri } = stubDecodedImage();
 
