@@ -51,6 +51,19 @@ export default defineConfig([
       'prefer-const': 'error',
     },
   },
+  {
+    files: ['mobile/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate: push opens two screens for a double tap.',
+        },
+      ],
+    },
+  },
   { files: ['domain/**'], rules: restrictImports(['dev', 'mobile', 'server']) },
   { files: ['server/**'], rules: restrictImports(['dev', 'mobile']) },
   { files: ['mobile/**'], rules: restrictImports(['dev', 'server'], NATIVE_MODULES) },

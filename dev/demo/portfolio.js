@@ -28,7 +28,7 @@ export const BATCHES = [
     ageDays: 130,
     site: SITES.saltmarsh,
     voyage: { reference: 'SH-1001' },
-    delivery: { reference: 'SH-1003', engineer: 'deactivated' },
+    delivery: { reference: 'SH-1003', engineer: 'engineer2' },
     stageCounts: { ActiveOperation: 8 },
   },
   {

@@ -1,6 +1,19 @@
-// The tone and the Ionicons name for each phase and status.
+// The tone and the Ionicons name for each stage and status.
 
-export const PHASE_ICONS = { factory: 'cube', logistics: 'boat', installation: 'construct', operation: 'flash' };
+export const STAGE_ICONS = {
+  FactoryRegistered: 'barcode',
+  Packed: 'cube',
+  InTransit: 'boat',
+  PortArrived: 'flag',
+  WarehouseStored: 'business',
+  Dispatched: 'navigate',
+  PreInstallation: 'clipboard',
+  CivilInstallation: 'construct',
+  DcInstallation: 'battery-charging',
+  AcInstallation: 'pulse',
+  Commissioning: 'speedometer',
+  ActiveOperation: 'flash',
+};
 
 export const SHIPMENT_STATUS_STYLES = {
   Planned: { tone: 'neutral', icon: 'calendar' },

@@ -1,9 +1,12 @@
 // Provides the toast with its haptic, and the confirmation dialog.
 import { createContext, use, useMemo, useState } from 'react';
-import { ConfirmationDialog } from '../components/feedback/ConfirmationDialog.js';
-import { Toast, ToastHost } from '../components/feedback/Toast.js';
+import { Keyboard } from 'react-native';
 import { PermissionDeniedError } from '../adapters/errors.js';
+import { ConfirmationDialog } from '../components/feedback/ConfirmationDialog.js';
+import { Layer } from '../components/feedback/Overlay.js';
+import { Toast, ToastHost } from '../components/feedback/Toast.js';
 import { commonText } from '../locales/common.js';
+import { announceMessage } from '../utils/accessibility.js';
 import { getErrorMessage, isRetryableError } from '../utils/errorMessages.js';
 import { useAdapters } from './AppContext.js';
 
@@ -13,6 +16,7 @@ function createFeedback({ haptics, linking, setToast, setConfirmation }) {
   let toastCount = 0;
 
   function showToast(message, action) {
+    announceMessage(message);
     toastCount += 1;
     setToast({ id: toastCount, message, action });
   }
@@ -37,7 +41,10 @@ function createFeedback({ haptics, linking, setToast, setConfirmation }) {
       showToast(getErrorMessage(error), getErrorAction(error, onRetry));
     },
     /** Resolves true if the user confirms. `question` is `{ title, message, confirmLabel }`. */
-    askConfirmation: (question) => new Promise((resolve) => setConfirmation({ question, resolve })),
+    askConfirmation(question) {
+      Keyboard.dismiss();
+      return new Promise((resolve) => setConfirmation({ question, resolve }));
+    },
   };
 }
 
@@ -54,7 +61,7 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <Layer isCovered={confirmation !== null}>{children}</Layer>
       <ToastHost>
         {toast && (
           <Toast key={toast.id} message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />

@@ -2,11 +2,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useAdapters } from '../contexts/AppContext.js';
 import { useFeedback } from '../contexts/FeedbackContext.js';
 import { commonText } from '../locales/common.js';
+import { announceMessage } from '../utils/accessibility.js';
 import { getErrorMessage } from '../utils/errorMessages.js';
+import { joinDetails } from '../utils/formatting.js';
 
 export function useSchemaForm(schema, defaultValues) {
   return useForm({ resolver: zodResolver(schema), defaultValues });
@@ -19,21 +20,24 @@ export function useSubmit(form, onSubmit) {
   const isSubmitting = useRef(false);
 
   function showFailure(error) {
+    const message = getErrorMessage(error);
     haptics.signalError();
+    announceMessage(message);
     const fieldErrors = Object.entries(error.details?.fields ?? {}).filter(([name]) => name in form.getValues());
-    for (const [name, message] of fieldErrors) form.setError(name, { message }, { shouldFocus: true });
-    if (fieldErrors.length === 0) form.setError('root', { message: getErrorMessage(error) });
+    for (const [name, text] of fieldErrors) form.setError(name, { message: text }, { shouldFocus: true });
+    if (fieldErrors.length === 0) form.setError('root', { message });
+  }
+
+  function signalInvalidFields(errors) {
+    haptics.signalWarning();
+    announceMessage(joinDetails(...Object.values(errors).map(({ message }) => message)));
   }
 
   return async function submitForm() {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
-    await form
-      .handleSubmit(
-        (values) => onSubmit(values),
-        () => haptics.signalWarning(),
-      )()
-      .catch(showFailure);
+    const validateAndSubmit = form.handleSubmit((values) => onSubmit(values), signalInvalidFields);
+    await validateAndSubmit().catch(showFailure);
     isSubmitting.current = false;
   };
 }
@@ -41,8 +45,5 @@ export function useSubmit(form, onSubmit) {
 /** Returns a function that resolves true if the user agrees to discard what they have typed. */
 export function useDiscardConfirmation() {
   const { askConfirmation } = useFeedback();
-  return function confirmDiscard() {
-    Keyboard.dismiss();
-    return askConfirmation(commonText.discardChanges);
-  };
+  return () => askConfirmation(commonText.discardChanges);
 }

@@ -1,4 +1,5 @@
 // Text for a site's handover and acceptance.
+import { getAcceptanceStatement } from '@cellhaul/domain';
 import { formatNumber, joinDetails } from '../utils/formatting.js';
 import { formatCount } from './common.js';
 
@@ -24,8 +25,9 @@ export const acceptanceText = {
   title: 'Site acceptance',
   sectionTitle: 'Acceptances',
   sign: 'Sign acceptance',
-  statement: (count) =>
-    `By signing, both parties accept the handover of ${formatCount(count, 'unit')}. This can't be changed afterwards.`,
+  // The site package prints the same statement above the signatures.
+  statement: (organisation) =>
+    `${getAcceptanceStatement(organisation || 'The client')} This can't be changed afterwards.`,
   managerName: "Manager's name",
   managerSignature: "Manager's signature",
   clientName: "Client representative's name",

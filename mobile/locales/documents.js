@@ -39,6 +39,7 @@ export const documentText = {
 
 export const handoverText = {
   action: 'Handover',
+  share: 'Share handover',
   generateAgain: 'Generate again',
   generated: ({ isDraft }) =>
     isDraft ? 'Draft handover generated. It lists what is still open.' : 'Handover generated',

@@ -32,8 +32,4 @@ export const siteText = {
   phaseCount: (phase, count) => `${formatNumber(count)} ${PHASE_STATES[phase]}`,
   progress: (percent) => `${percent} complete`,
   progressLabel: (name) => `Progress of ${name}`,
-  operatingCount: ({ unitCount, stageCounts }) =>
-    unitCount === 0
-      ? 'No units'
-      : `${formatNumber(stageCounts.ActiveOperation)} of ${formatCount(unitCount, 'unit')} operating`,
 };

@@ -9,6 +9,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { DateField } from '../components/forms/DateField.js';
 import { ChoiceField } from '../components/forms/Field.js';
 import { FormScreen } from '../components/forms/FormScreen.js';
@@ -70,6 +71,7 @@ function CheckpointForm({ shipment }) {
   const form = useSchemaForm(checkpointSchema, { location: '', at, latitude: null, longitude: null, note: '', status });
 
   async function saveCheckpoint(fields) {
+    Keyboard.dismiss();
     const newStatus = getCheckpointStatus(shipment, fields);
     const isConfirmed = !newStatus || (await new Promise((resolve) => setConfirmation({ newStatus, resolve })));
     setConfirmation(null);

@@ -34,9 +34,10 @@ function DocumentDetail({ unit, document, updatedAt }) {
   const savingTask = useTask(async () => {
     if (await files.saveToDevice(file)) showSuccess(documentText.savedToDevice);
   });
+  const shareAction = { label: documentText.share, icon: 'share-outline', isDisabled: !file, onPress: sharingTask.run };
   const actions = [
     { label: documentText.saveToDevice, icon: 'download-outline', isDisabled: !file, onPress: savingTask.run },
-    { label: documentText.share, icon: 'share-outline', isDisabled: !file, onPress: sharingTask.run },
+    shareAction,
   ];
 
   return (
@@ -44,7 +45,7 @@ function DocumentDetail({ unit, document, updatedAt }) {
       title={DOCUMENT_TYPE_NAMES[document.type]}
       actions={actions}
       updatedAt={updatedAt}
-      footer={!unit.archivedAt && <DocumentActions unit={unit} document={document} />}
+      footer={!unit.archivedAt && <DocumentActions unit={unit} document={document} shareAction={shareAction} />}
     >
       <ScrollView style={styles.summary}>
         <Toolbar>

@@ -2,6 +2,7 @@
 import { acceptanceSchema } from '@cellhaul/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { SignatureField } from '../components/acceptance/SignatureField.js';
 import { Sheet } from '../components/feedback/Sheet.js';
 import { FormScreen } from '../components/forms/FormScreen.js';
@@ -26,12 +27,13 @@ const formSchema = acceptanceSchema.omit({ handovers: true });
 
 function StatementCard({ site, serials }) {
   const { sheet, openSheet } = useSheet();
+  const clientOrganisation = useWatch({ name: 'clientOrganisation' });
   const showAllSerials = () =>
     openSheet(Sheet, { title: site.name, children: <Text variant="code">{serials.join(', ')}</Text> });
   return (
     <Card>
       <Text variant="heading">{site.name}</Text>
-      <Text isSecondary>{acceptanceText.statement(serials.length)}</Text>
+      <Text isSecondary>{acceptanceText.statement(clientOrganisation.trim())}</Text>
       <Text variant="code">{formatShortList(serials, MAX_LISTED_SERIAL_COUNT)}</Text>
       {serials.length > MAX_LISTED_SERIAL_COUNT && (
         <Button label={acceptanceText.showAllUnits} tone="neutral" onPress={showAllSerials} />

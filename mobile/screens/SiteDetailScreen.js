@@ -19,13 +19,14 @@ import { useSite } from '../hooks/sites.js';
 import { siteHandoverText } from '../locales/acceptances.js';
 import { homeText } from '../locales/home.js';
 import { siteText } from '../locales/sites.js';
-import { formatNumber, joinDetails } from '../utils/formatting.js';
+import { formatNumber, formatPercent, joinDetails } from '../utils/formatting.js';
 import { openUnitList } from '../utils/navigation.js';
 
 function SiteDetail({ site }) {
   const { colors } = useTheme();
   const { id: siteId, name: siteName, stageCounts, unitCount } = site;
   const canHandOver = usePermission('generateHandovers');
+  const progress = getStageProgress(stageCounts);
   const openUnits = (filters) => openUnitList({ siteId, siteName, ...filters });
 
   return (
@@ -35,9 +36,11 @@ function SiteDetail({ site }) {
           <Text selectable variant="heading">
             {siteName}
           </Text>
-          <Text isSecondary>{joinDetails(site.region, siteText.operatingCount(site))}</Text>
+          <Text isSecondary>
+            {joinDetails(site.region, unitCount > 0 && siteText.progress(formatPercent(progress)))}
+          </Text>
         </View>
-        <ProgressBar fraction={getStageProgress(stageCounts)} label={siteText.progressLabel(siteName)} />
+        <ProgressBar fraction={progress} label={siteText.progressLabel(siteName)} />
         {unitCount > 0 && <Button label={siteText.viewUnits(unitCount)} onPress={openUnits} />}
       </Card>
       {unitCount === 0 && <Notice icon="information-circle" message={siteText.noUnits} />}

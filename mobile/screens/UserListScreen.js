@@ -18,9 +18,13 @@ function UserRow({ user, currentTime }) {
     userText.lastSynced(user.lastActiveAt, currentTime),
   );
   return (
-    <Row icon="person" title={user.name} detail={detail} onPress={() => router.navigate(`/users/${user.id}`)}>
-      <UserBadges user={user} />
-    </Row>
+    <Row
+      icon="person"
+      title={user.name}
+      badge={<UserBadges user={user} />}
+      detail={detail}
+      onPress={() => router.navigate(`/users/${user.id}`)}
+    />
   );
 }
 

@@ -121,7 +121,7 @@ describe('a project with units', () => {
 
     await findText(/^Suffolk · 2 units/);
 
-    expect(screen.getByRole('button', { name: 'Bramford' })).toHaveTextContent(/complete1 installing1 operating/);
+    expect(screen.getByRole('button', { name: 'Bramford' })).toHaveTextContent(/units1 installing1 operating/);
     expect(screen.queryAllByLabelText(/New site|Import/)).toEqual([]);
   });
 

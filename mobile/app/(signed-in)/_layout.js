@@ -1,6 +1,6 @@
 // The layout of the signed-in screens: the user's services, and the host of their bottom sheets.
 import { Stack } from 'expo-router';
-import { Portal } from 'react-native-paper';
+import { OverlayHost } from '../../components/feedback/Overlay.js';
 import { ScreenWakeLock } from '../../components/layout/ScreenWakeLock.js';
 import { LoadingState } from '../../components/ui/EmptyState.js';
 import { useSessionState } from '../../contexts/AppContext.js';
@@ -26,9 +26,9 @@ export default function SignedInLayout() {
   return (
     <UserProvider key={`${session.token}:${session.user.role}`} session={session} fallback={<LoadingState />}>
       <BackgroundWork />
-      <Portal.Host>
+      <OverlayHost>
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
-      </Portal.Host>
+      </OverlayHost>
     </UserProvider>
   );
 }

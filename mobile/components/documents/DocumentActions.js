@@ -1,4 +1,4 @@
-// The buttons that verify, reject, replace or regenerate a document.
+// The buttons that verify, reject, replace, regenerate or send a document.
 import { canChangeDocumentStatus, findLatestHandover, findReadinessProblem } from '@cellhaul/domain';
 import { router } from 'expo-router';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
@@ -36,7 +36,7 @@ function RejectionSheet({ document, onClose }) {
   );
 }
 
-export function DocumentActions({ unit, document }) {
+export function DocumentActions({ unit, document, shareAction }) {
   const { sheet, openSheet } = useSheet();
   const { verifyDocument } = useDocumentMutations();
   const { showSuccess } = useFeedback();
@@ -67,6 +67,7 @@ export function DocumentActions({ unit, document }) {
         onPress: verification.run,
       },
     canRegenerate && { label: handoverText.generateAgain, isLoading: handover.isRunning, onPress: handover.run },
+    document.type === 'Handover' && !canRegenerate && { ...shareAction, label: handoverText.share },
     canReplace && {
       label: documentText.replace,
       onPress: () => openSheet(UploadSheet, { unit, replacedDocument: document, onUploaded: navigateBack }),

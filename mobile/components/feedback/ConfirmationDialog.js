@@ -1,14 +1,19 @@
 // Asks before something that cannot be undone.
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { RADII, SPACING } from '../../constants/design.js';
 import { commonText } from '../../locales/common.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 import { Text } from '../ui/Text.js';
 
+const MAX_WIDTH = 420;
+
 export function ConfirmationDialog({ title, message, confirmLabel, onAnswer }) {
+  const { width, height } = useWindowDimensions();
+  // On iOS the dialog is two nested views, which would each apply a percentage.
+  const size = { width: Math.min(width * 0.88, MAX_WIDTH), maxHeight: height * 0.8 };
   return (
-    <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+    <Dialog visible onDismiss={() => onAnswer(false)} style={[styles.dialog, size]}>
       <ScrollView contentContainerStyle={styles.content}>
         <Text role="heading" variant="heading">
           {title}
@@ -26,6 +31,6 @@ export function ConfirmationDialog({ title, message, confirmLabel, onAnswer }) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '90%', borderRadius: RADII.card },
+  dialog: { alignSelf: 'center', borderRadius: RADII.card },
   content: { gap: SPACING.gutter, paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
 });

@@ -2,7 +2,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
@@ -10,6 +9,7 @@ import { useBackButton } from '../../hooks/backButton.js';
 import { commonText } from '../../locales/common.js';
 import { IconButton } from '../ui/Button.js';
 import { Text } from '../ui/Text.js';
+import { Overlay } from './Overlay.js';
 
 const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 160;
@@ -38,7 +38,7 @@ export function Sheet({ title, footer, isFullHeight, onClose, children }) {
   const isDoubleTap = () => Date.now() - openingTime < DOUBLE_TAP_INTERVAL_MS;
   const sheetStyle = { backgroundColor: colors.background, borderColor: colors.border, paddingBottom: insets.bottom };
   return (
-    <Portal>
+    <Overlay>
       <KeyboardAvoidingView
         aria-modal
         behavior="padding"
@@ -70,7 +70,7 @@ export function Sheet({ title, footer, isFullHeight, onClose, children }) {
           {footer && <View style={styles.content}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -19,22 +19,25 @@ export function ToastHost({ children }) {
 export function Toast({ message, action, onDismiss }) {
   const readingTimeMs = Math.max(MINIMUM_DURATION_MS, message.length * DURATION_PER_CHARACTER_MS);
   return (
-    <Snackbar
-      visible
-      duration={action ? DURATION_WITH_ACTION_MS : readingTimeMs}
-      action={action && { label: action.label, onPress: () => action.onPress() }}
-      onDismiss={onDismiss}
-      pointerEvents={action ? 'auto' : 'none'}
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}
-    >
-      {message}
-    </Snackbar>
+    <View style={[styles.host, !action && styles.untouchable]}>
+      <Snackbar
+        visible
+        duration={action ? DURATION_WITH_ACTION_MS : readingTimeMs}
+        action={action && { label: action.label, onPress: () => action.onPress() }}
+        onDismiss={onDismiss}
+        wrapperStyle={styles.wrapper}
+        style={styles.toast}
+      >
+        {message}
+      </Snackbar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   host: { flex: 1, pointerEvents: 'box-none' },
-  wrapper: { bottom: 76, alignItems: 'center' },
-  toast: { maxWidth: 520, marginHorizontal: SPACING.gutter, borderRadius: RADII.button },
+  untouchable: { pointerEvents: 'none' },
+  // The wrapper has the width limit: on iOS a Snackbar that is centred within it shrinks to no width.
+  wrapper: { bottom: 76, alignSelf: 'center', maxWidth: 552 },
+  toast: { marginHorizontal: SPACING.gutter, borderRadius: RADII.button },
 });

@@ -1,20 +1,28 @@
 // The scrolling content of a screen, with pull-to-refresh when it shows a query.
+import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useServices } from '../../contexts/UserContext.js';
-import { useTask } from '../../hooks/queries.js';
 import { QueryFallback } from './QueryFallback.js';
 
 /** On Android a ScrollView passes itself to its refresh control as `children`, so all props are forwarded. */
 export function ScreenRefreshControl(props) {
   const { colors, tones } = useTheme();
-  const refresh = useTask(useServices().refreshScreen);
+  const { refreshScreen } = useServices();
+  // The native control stops unless `refreshing` is true in the render that follows onRefresh; useTask's state is later.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh() {
+    setIsRefreshing(true);
+    refreshScreen().finally(() => setIsRefreshing(false));
+  }
+
   return (
     <RefreshControl
       {...props}
-      refreshing={refresh.isRunning}
-      onRefresh={() => refresh.run()}
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
       tintColor={tones.accent.text}
       colors={[tones.accent.text]}
       progressBackgroundColor={colors.surface}

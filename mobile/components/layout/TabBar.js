@@ -35,7 +35,7 @@ function Tab({ routeName, isSelected, unsentCount = 0, failedCount, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={[styles.indicator, isSelected && { backgroundColor: tones.accent.background }]}>
+      <View collapsable={false} style={[styles.indicator, isSelected && { backgroundColor: tones.accent.background }]}>
         {isSelected ? (
           <Icon name={icon} size={22} color={tones.accent.text} />
         ) : (

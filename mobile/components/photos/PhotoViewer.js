@@ -1,7 +1,6 @@
 // Shows one of a record's photos on the whole screen.
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { OVERLAY_COLORS } from '../../constants/colors.js';
 import { SPACING } from '../../constants/design.js';
@@ -11,6 +10,7 @@ import { useBackButton } from '../../hooks/backButton.js';
 import { usePhoto } from '../../hooks/photos.js';
 import { photoText } from '../../locales/checklists.js';
 import { commonText } from '../../locales/common.js';
+import { Overlay } from '../feedback/Overlay.js';
 import { IconButton } from '../ui/Button.js';
 import { Text } from '../ui/Text.js';
 import { ZoomableImage } from './ZoomableImage.js';
@@ -29,7 +29,7 @@ export function PhotoViewer({ photoUrls, index, onChangeIndex, onRemove, onClose
   }
 
   return (
-    <Portal>
+    <Overlay>
       <DarkThemeScope>
         <SafeAreaView aria-modal style={styles.viewer}>
           <StatusBar style="light" />
@@ -55,7 +55,7 @@ export function PhotoViewer({ photoUrls, index, onChangeIndex, onRemove, onClose
           </View>
         </SafeAreaView>
       </DarkThemeScope>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -61,9 +61,8 @@ export function ZoomableImage({ source, previewSource, label }) {
             accessibilityLabel={label}
             source={source}
             contentFit="contain"
-            allowDownscaling={!previewSource}
             onError={() => setFailedSource(source)}
-            style={StyleSheet.absoluteFill}
+            style={styles.image}
           />
         </Animated.View>
         {failedSource === source && <Notice tone="warning" message={photoText.loadFailed} />}
@@ -73,5 +72,14 @@ export function ZoomableImage({ source, previewSource, label }) {
 }
 
 const styles = StyleSheet.create({
+  // The image is decoded at its layout size. Twice the frame's keeps it sharp when zoomed, and bounds its memory.
+  image: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
   frame: { flex: 1, overflow: 'hidden', padding: SPACING.gutter },
 });

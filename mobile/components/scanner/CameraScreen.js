@@ -1,7 +1,7 @@
 // The camera preview with its corner brackets and translucent controls.
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OVERLAY_COLORS } from '../../constants/colors.js';
 import { CONTENT_COLUMN, RADII, SIZES, SPACING } from '../../constants/design.js';
@@ -51,7 +51,9 @@ export function CameraScreen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isActive && <StatusBar style="light" />}
-      <ScannerView isActive={isActive} isTorchOn={isTorchOn} onScan={handleScan} style={StyleSheet.absoluteFill} />
+      <View onTouchStart={Keyboard.dismiss} style={StyleSheet.absoluteFill}>
+        <ScannerView isActive={isActive} isTorchOn={isTorchOn} onScan={handleScan} style={StyleSheet.absoluteFill} />
+      </View>
       <View style={[styles.header, { marginTop: insets.top }]}>
         {!isTab && <IconButton label={commonText.back} icon="arrow-back" onPress={onBack} style={styles.control} />}
         <View style={[styles.control, styles.title]}>

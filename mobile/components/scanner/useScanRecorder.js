@@ -1,8 +1,9 @@
 // Stores each scanned code in a session, with distinct feedback for a new, a repeated and a wrong unit.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAdapters } from '../../contexts/AppContext.js';
 import { useTask } from '../../hooks/queries.js';
 import { scanSessionText } from '../../locales/bulkActions.js';
+import { announceMessage } from '../../utils/accessibility.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 import { getCodeLabel } from '../../utils/labelFields.js';
 
@@ -11,6 +12,10 @@ export function useScanRecorder({ scans, addScan, removeScans }, resolveScan) {
   const { haptics } = useAdapters();
   const [notice, setNotice] = useState(null);
   const [pendingCount, setPendingCount] = useState(0);
+
+  useEffect(() => {
+    if (notice) announceMessage(notice.message);
+  }, [notice]);
 
   function showProblem(label, reason) {
     haptics.signalError();

@@ -22,15 +22,11 @@ function PhaseBadges({ stageCounts }) {
 export function SiteRow({ site, hasBreakdown }) {
   const progress = getStageProgress(site.stageCounts);
   const hasUnits = site.unitCount > 0;
-  const detail = joinDetails(
-    site.region,
-    formatCount(site.unitCount, 'unit'),
-    hasUnits && siteText.progress(formatPercent(progress)),
-  );
   return (
     <Row
       title={site.name}
-      detail={detail}
+      badge={hasUnits && <Badge tone="accent" label={formatPercent(progress)} />}
+      detail={joinDetails(site.region, formatCount(site.unitCount, 'unit'))}
       icon={hasBreakdown && 'location'}
       tone="accent"
       onPress={() => router.navigate(`/sites/${site.id}`)}

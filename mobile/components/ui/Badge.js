@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    maxWidth: '100%',
     columnGap: SPACING.small,
     rowGap: SPACING.tight,
   },

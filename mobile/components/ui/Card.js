@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.tight,
     minHeight: SIZES.tallRow,
+    paddingHorizontal: SPACING.tight,
     paddingVertical: SPACING.medium,
     borderRadius: RADII.input,
   },

@@ -2,12 +2,12 @@
 import { useRef, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useBackButton } from '../../hooks/backButton.js';
 import { unitText } from '../../locales/units.js';
 import { formatCode } from '../../utils/formatting.js';
 import { getLabelFields } from '../../utils/labelFields.js';
+import { Overlay } from '../feedback/Overlay.js';
 import { ChoiceField } from '../forms/Field.js';
 import { CodeScanner } from '../scanner/CodeScanner.js';
 
@@ -22,11 +22,11 @@ function LabelScanner({ onCode, onClose }) {
   }
 
   return (
-    <Portal>
+    <Overlay>
       <View aria-modal style={StyleSheet.absoluteFill}>
         <CodeScanner title={unitText.scanLabel} onCode={handleCode} onBack={onClose} />
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

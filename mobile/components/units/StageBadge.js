@@ -1,11 +1,10 @@
 // A stage's name in the hue of its phase.
 import { getStagePhase, STAGE_NAMES } from '@cellhaul/domain';
-import { PHASE_ICONS } from '../../constants/statusStyles.js';
+import { STAGE_ICONS } from '../../constants/statusStyles.js';
 import { Badge } from '../ui/Badge.js';
 
 export function getStageStyle(stage) {
-  const phase = getStagePhase(stage);
-  return { tone: phase, icon: PHASE_ICONS[phase] };
+  return { tone: getStagePhase(stage), icon: STAGE_ICONS[stage] };
 }
 
 export function StageBadge({ stage, hasIcon }) {
