@@ -1,9 +1,15 @@
 // Every screen and sheet: who opens it, at which path of the demo data, and the presses that lead to it.
 import { ACCEPTANCE_RECORDS, EXAMPLE_RECORDS } from '../../dev/demo/names.js';
 
+// Longer than the time for which a new sheet ignores presses.
+const PRESS_INTERVAL_MS = 400;
+
 function pressButtons(...names) {
   return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).filter({ visible: true }).last().click();
+    for (const name of names) {
+      await page.getByRole('button', { name }).filter({ visible: true }).last().click();
+      await page.waitForTimeout(PRESS_INTERVAL_MS);
+    }
   };
 }
 
@@ -110,6 +116,7 @@ export async function listScenes(client) {
     ['site-edit', 'admin', `${site}/edit`],
     ['site-handover', 'admin', `${site}/handover`],
     ['site-acceptance', 'admin', `${site}/acceptance`],
+    ['signature', 'admin', `${site}/acceptance`, pressButtons("Manager's signature")],
     ['units-menu', 'admin', '/units', pressButtons('More actions')],
     ['units-select', 'admin', '/units', pressButtons('More actions', 'Select units', 'Select all')],
     ['bulk-actions', 'admin', planned, pressButtons('Bulk actions')],

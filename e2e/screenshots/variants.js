@@ -21,6 +21,13 @@ function enlargeText() {
   }
 }
 
+/** react-native-web always reports a fontScale of 1, and some layouts depend on it. */
+async function doubleFontScale(route) {
+  const response = await route.fetch();
+  const script = await response.text();
+  return route.fulfill({ response, body: script.replaceAll('fontScale: 1,', 'fontScale: 2,') });
+}
+
 const LONG_TEXT_BY_FIELD = {
   serial: (text) => text.padEnd(40, 'X0'),
   reference: (text) => text.padEnd(32, 'X0'),
@@ -45,15 +52,22 @@ function failRequest(route) {
   return route.fulfill({ status: 503, json });
 }
 
-/** With `hasNoData`, the scenes that need presses are left out. */
+/**
+ * The variants without `before` share one page load, in this order: `after` is not undone.
+ * With `hasNoData`, the scenes that need presses are left out.
+ */
 export const VARIANTS = {
   light: { viewport: PHONE },
   dark: { viewport: PHONE, colorScheme: 'dark' },
   full: { viewport: { ...PHONE, height: 2000 } },
   tablet: { viewport: { width: 768, height: 1024 } },
-  'long-text': { viewport: NARROW_PHONE, before: (page) => page.route(API_REQUESTS, lengthenResponseText) },
-  'large-text': { viewport: { ...NARROW_PHONE, height: 844 }, after: (page) => page.evaluate(enlargeText) },
   offline: { viewport: PHONE, after: (page) => page.context().setOffline(true) },
+  'large-text': {
+    viewport: { ...NARROW_PHONE, height: 844 },
+    before: (page) => page.route('**/*.js', doubleFontScale),
+    after: (page) => page.evaluate(enlargeText),
+  },
+  'long-text': { viewport: NARROW_PHONE, before: (page) => page.route(API_REQUESTS, lengthenResponseText) },
   loading: { viewport: PHONE, hasNoData: true, before: (page) => page.route(API_REQUESTS, () => {}) },
   error: { viewport: PHONE, hasNoData: true, before: (page) => page.route(API_REQUESTS, failRequest) },
   empty: {
