@@ -5,7 +5,7 @@ import { applyEntryUpdate, findEntryUpdateRefusal } from './checklistEntries.js'
 import { canMarkNotApplicable, isItemComplete } from './checklists.js';
 import { ApiError } from './errors.js';
 import { MAX_SCAN_PAYLOAD_LENGTH } from './limits.js';
-import { hasPermission } from './permissions.js';
+import { canFillChecklist, hasPermission } from './permissions.js';
 import { documentUploadSchema } from './schemas/documents.js';
 import {
   createIdSchema,
@@ -103,8 +103,14 @@ export function getBulkEntryChanges({ unit, templateItems, update }) {
 }
 
 /** Returns the first ApiError that refuses one of `changes`, or null. */
-export function findEntryChangesRefusal(user, changes) {
+function findEntryChangesRefusal(user, changes) {
   return changes.map((change) => findEntryUpdateRefusal({ user, ...change })).find(Boolean) ?? null;
+}
+
+/** Returns the ApiError that refuses ticking `templateItems` for `unit`, or null. */
+export function findBulkTickRefusal({ user, unit, templateItems }) {
+  if (!templateItems.every(({ stage }) => canFillChecklist(user, stage))) return new ApiError('CHECKLIST_FORBIDDEN');
+  return findEntryChangesRefusal(user, getBulkEntryChanges({ unit, templateItems, update: { done: true } }));
 }
 
 /** Returns the stages that a direct delivery moves `unit` out of, in order. It is empty for a dispatched unit. */

@@ -1,5 +1,5 @@
 // Bulk ticks and advances through the queue. The phone applies the server's rules to its cached copy of each unit.
-import { ApiError, findAdvanceRefusal, findEntryChangesRefusal, getBulkEntryChanges } from '@cellhaul/domain';
+import { ApiError, findAdvanceRefusal, findBulkTickRefusal, getBulkEntryChanges } from '@cellhaul/domain';
 import { errorText } from '../locales/common.js';
 import { queryKeys } from './cache/queryKeys.js';
 import { createAdvanceAction, createChecklistAction } from './queue/actions.js';
@@ -71,7 +71,7 @@ export function queueTicks(services, { units, itemIds }) {
   return queueForEachUnit(services, units, (unit) => {
     const changes = getBulkEntryChanges({ unit, templateItems, update });
     return {
-      refusal: findEntryChangesRefusal(user, changes),
+      refusal: findBulkTickRefusal({ user, unit, templateItems }),
       actions: changes.map(({ templateItem }) => createChecklistAction('updateEntry', unit, templateItem, update)),
     };
   });

@@ -4,8 +4,8 @@ import {
   ApiError,
   createFieldError,
   findAdvanceRefusal,
+  findBulkTickRefusal,
   findDirectDeliveryRefusal,
-  findEntryChangesRefusal,
   findMembershipRefusal,
   findRevertRefusal,
   getBulkEntryChanges,
@@ -69,7 +69,7 @@ export async function tickItemsInBulk(transaction, { user, unitIds, itemIds, at 
     user,
     unitIds,
     lockedUnits: state.units,
-    findRefusal: (unit) => findEntryChangesRefusal(user, getChanges(unit)),
+    findRefusal: (unit) => findBulkTickRefusal({ user, unit, templateItems }),
     applyAction: async (units) => {
       const changes = await applyChecklistResets(transaction, units.flatMap(getChanges));
       await saveEntryChanges(transaction, { user, changes });

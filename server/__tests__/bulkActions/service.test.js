@@ -65,6 +65,15 @@ describe('set-site, assign-engineer and archive', async () => {
 describe('tick-items', () => {
   const tickItems = (units, items) => runBulkAction(warehouseClient, 'tick-items', units, { itemIds: getIds(items) });
 
+  test('refuses a role that may not fill in the checklist, also when the items are complete', async () => {
+    const units = await seedUnits(1, { stage: 'PortArrived', engineerId: engineerClient.user.id });
+    await tickItems(units, portItems);
+
+    const response = await runBulkAction(engineerClient, 'tick-items', units, { itemIds: getIds(portItems) });
+
+    expect(response.body.refusals).toMatchObject([{ code: 'CHECKLIST_FORBIDDEN' }]);
+  });
+
   test('ticks each item for each unit', async () => {
     const units = await seedUnits(2, { stage: 'PortArrived' });
 
