@@ -1,4 +1,8 @@
 // Jest configuration: tests run on the native render tree, with real timers and real sockets.
+import { availableParallelism } from 'node:os';
+
+// Each worker runs a server with its own PostgreSQL connections.
+const MAX_WORKER_COUNT = 4;
 
 // Name prefixes of the packages that publish ES modules, JSX or Flow, and therefore need Babel.
 const TRANSFORMED_PACKAGES = [
@@ -17,6 +21,7 @@ export default {
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

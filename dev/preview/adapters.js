@@ -35,7 +35,7 @@ const sharing = {
 };
 
 const network = {
-  subscribe(listener) {
+  addListener(listener) {
     const controller = new AbortController();
     const notifyListener = () => listener(navigator.onLine);
     window.addEventListener('online', notifyListener, { signal: controller.signal });

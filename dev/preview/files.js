@@ -49,7 +49,7 @@ export async function createFiles() {
       // React Native's FormData percent-encodes the file name, and the server expects that form.
       formData.append(fieldName, blob, encodeURIComponent(file.name));
     },
-    async download({ url, headers }) {
+    async downloadToCache({ url, headers }) {
       const response = await fetch(url, { headers }).catch((cause) => {
         throw new DownloadError(null, { cause });
       });

@@ -36,6 +36,7 @@ async function choosePackingList(page) {
   ];
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButtons('Choose file')(page)]);
   await fileChooser.setFiles({ name: 'Packing list.csv', mimeType: 'text/csv', buffer: Buffer.from(rows.join('\n')) });
+  await page.getByText('Columns').waitFor();
 }
 
 function workOffline(serial) {

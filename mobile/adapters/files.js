@@ -52,7 +52,7 @@ async function appendToForm(formData, fieldName, file) {
 }
 
 /** Streams `url` to the cache directory and returns the local URI. Rejects with a DownloadError. */
-async function download({ url, headers = {}, fileName }) {
+async function downloadToCache({ url, headers = {}, fileName }) {
   const destination = createCacheFile(sanitizeFileName(fileName));
   try {
     // On Android a task tolerates 60 s without data; File.downloadFileAsync tolerates only 10 s.
@@ -111,7 +111,7 @@ export const files = {
   deleteDocument,
   listDocuments,
   appendToForm,
-  download,
+  downloadToCache,
   copyToCache,
   clearCache,
   readBase64: async (uri) => new File(uri).base64(),

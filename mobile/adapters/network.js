@@ -5,8 +5,8 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Calls `listener` with the current state and on each network change. An unknown state counts as connected. */
-function subscribe(listener) {
+function addListener(listener) {
   return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
 }
 
-export const network = { subscribe };
+export const network = { addListener };

@@ -105,7 +105,7 @@ export function createApiClient({ apiUrl, adapters, token, onUnauthorized, track
   async function downloadFile({ url, params, name, mimeType }) {
     try {
       const source = { url: http.getUri({ url, params }), headers: authorizationHeaders };
-      return { uri: await adapters.files.download({ ...source, fileName: name }), name, mimeType };
+      return { uri: await adapters.files.downloadToCache({ ...source, fileName: name }), name, mimeType };
     } catch (cause) {
       if (!(cause instanceof DownloadError)) throw cause;
       if (cause.status === null) throw new NetworkError({ cause });

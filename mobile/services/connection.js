@@ -50,7 +50,7 @@ export function createConnection({ network, sendProbe }) {
   function startMonitoring() {
     const unsubscribeFunctions = [
       store.subscribe(handleStateChange),
-      network.subscribe((isConnected) => (isConnected ? checkConnection() : setOnline(false))),
+      network.addListener((isConnected) => (isConnected ? checkConnection() : setOnline(false))),
     ];
     return () => {
       clearTimeout(timer);

@@ -73,7 +73,7 @@ describe('appendToForm', () => {
   });
 });
 
-describe('download', () => {
+describe('downloadToCache', () => {
   function stubDownloadTask(runDownload = async () => {}) {
     return jest
       .spyOn(File, 'createDownloadTask')
@@ -83,7 +83,7 @@ describe('download', () => {
   test('passes the headers and returns the destination URI', async () => {
     const createTask = stubDownloadTask();
 
-    const uri = await files.download(DOWNLOAD);
+    const uri = await files.downloadToCache(DOWNLOAD);
 
     const expectedOptions = { headers: DOWNLOAD.headers, sessionType: 'foreground' };
     expect(createTask).toHaveBeenCalledWith(DOWNLOAD.url, expect.objectContaining({ uri }), expectedOptions);
@@ -92,7 +92,7 @@ describe('download', () => {
   test('sanitizes fileName', async () => {
     stubDownloadTask();
 
-    const uri = await files.download({ ...DOWNLOAD, fileName: 'UN 38.3/2026.pdf' });
+    const uri = await files.downloadToCache({ ...DOWNLOAD, fileName: 'UN 38.3/2026.pdf' });
 
     expect(Paths.basename(uri)).toBe('UN 38.3_2026.pdf');
   });
@@ -104,7 +104,7 @@ describe('download', () => {
   ])('converts "%s" to a DownloadError with status %s', async (message, status) => {
     stubDownloadTask(() => Promise.reject(new Error(message)));
 
-    await expect(files.download(DOWNLOAD)).rejects.toMatchObject({ name: 'DownloadError', status });
+    await expect(files.downloadToCache(DOWNLOAD)).rejects.toMatchObject({ name: 'DownloadError', status });
   });
 
   test('deletes a partial file', async () => {
@@ -113,7 +113,7 @@ describe('download', () => {
       throw new Error('Connection reset');
     });
 
-    await expect(files.download(DOWNLOAD)).rejects.toThrow();
+    await expect(files.downloadToCache(DOWNLOAD)).rejects.toThrow();
 
     const [, destination] = createTask.mock.lastCall;
     expect(destination.exists).toBe(false);

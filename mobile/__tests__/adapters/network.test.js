@@ -14,18 +14,18 @@ test.each([
   [{ isConnected: true, isInternetReachable: false }, true],
   [{ isConnected: false }, false],
   [{ isConnected: null }, true],
-])('subscribe reports the state %j as %s', (state, expectedValue) => {
+])('addListener reports the state %j as %s', (state, expectedValue) => {
   const listener = jest.fn();
   NetInfo.addEventListener.mockImplementationOnce((handleState) => handleState(state));
 
-  network.subscribe(listener);
+  network.addListener(listener);
 
   expect(listener).toHaveBeenCalledWith(expectedValue);
 });
 
-test('subscribe returns the unsubscribe function', () => {
+test('addListener returns the unsubscribe function', () => {
   const unsubscribe = jest.fn();
   NetInfo.addEventListener.mockReturnValueOnce(unsubscribe);
 
-  expect(network.subscribe(jest.fn())).toBe(unsubscribe);
+  expect(network.addListener(jest.fn())).toBe(unsubscribe);
 });

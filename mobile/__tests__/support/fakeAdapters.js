@@ -13,7 +13,7 @@ function createFakeNetwork() {
   let isConnected = true;
 
   const network = {
-    subscribe(listener) {
+    addListener(listener) {
       listeners.add(listener);
       listener(isConnected);
       return () => {

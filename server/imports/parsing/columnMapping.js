@@ -12,10 +12,10 @@ const HEADER_PATTERNS = {
     /^(额定)?[容能]量$/,
   ],
   powerKw: [/^(rated|nominal|nameplate|installed)?(ac|output)?power(rating|output)?$/, /^(额定)?功率$/],
-  chemistry: [/^(battery|cell)?chem(istry)?$/],
+  chemistry: [/^(battery|cell)?chem(istry)?$/, /^celltype$/],
   manufactureDate: [
     /^(manufactur(e|ed|ing)|production|build|mfg|mfd)date$/,
-    /^(dateofmanufacture|(date)?manufactured(on)?|mfd|herstell(ungs)?datum|生产日期)$/,
+    /^(dateofmanufacture|(date)?(manufactured|built)(on)?|mfd|herstell(ungs)?datum|生产日期)$/,
   ],
   // On a packing list, "Plant" and "Country" can be the factory's, so only a list of sites maps them.
   siteName: [/^(destination|installation|project)?site(name)?$/],

@@ -46,7 +46,7 @@ export function createFakeFiles() {
       const encodedName = encodeURIComponent(file.name.replaceAll('/', '_'));
       formData.append(fieldName, new Blob([readFile(file.uri)], { type: file.mimeType }), encodedName);
     },
-    async download({ url, headers, fileName }) {
+    async downloadToCache({ url, headers, fileName }) {
       const response = await fetch(url, { headers }).catch((cause) => {
         throw new DownloadError(null, { cause });
       });
