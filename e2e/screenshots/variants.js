@@ -38,7 +38,10 @@ const LONG_TEXT_BY_FIELD = {
 };
 
 async function lengthenResponseText(route) {
-  const response = await route.fetch();
+  const request = route.request();
+  // The app sends back the serials that it was given.
+  const postData = request.url().endsWith('/resolve-codes') ? request.postData().replace(/(X0)+X?"/g, '"') : undefined;
+  const response = await route.fetch({ postData });
   if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });
   const json = JSON.parse(
     await response.text(),

@@ -38,6 +38,7 @@ export const commonText = {
   save: 'Save',
   saving: 'Saving…',
   saved: 'Changes saved',
+  search: 'Search',
   settings: 'Settings',
   checkFields: 'Correct the marked fields',
   clearSearch: 'Clear search',

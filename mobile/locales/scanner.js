@@ -5,6 +5,7 @@ export const scannerText = {
   torchOn: 'Turn torch on',
   torchOff: 'Turn torch off',
   manualField: 'Type a serial number',
+  shortManualField: 'Serial',
   submitCode: 'Find unit',
   openSettings: 'Open Settings',
   cameraDenied: {

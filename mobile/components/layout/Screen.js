@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SIZES, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { commonText } from '../../locales/common.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { IconButton } from '../ui/Button.js';
@@ -10,7 +11,9 @@ import { Text } from '../ui/Text.js';
 import { StatusNotices } from './StatusNotices.js';
 
 function ScreenHeader({ title, isTab, actions, onBack = navigateBack }) {
-  const sideStyle = { minWidth: Math.max(1, actions.length) * SIZES.touchTarget };
+  // Equal sides centre the title. Large text needs the width instead.
+  const sideButtonCount = useIsLargeText() ? 1 : Math.max(1, actions.length);
+  const sideStyle = { minWidth: sideButtonCount * SIZES.touchTarget };
   return (
     <View style={styles.header}>
       {!isTab && (
@@ -18,12 +21,7 @@ function ScreenHeader({ title, isTab, actions, onBack = navigateBack }) {
           <IconButton label={commonText.back} icon="arrow-back" onPress={onBack} />
         </View>
       )}
-      <Text
-        role="heading"
-        variant={isTab ? 'tabTitle' : 'screenTitle'}
-        numberOfLines={2}
-        style={isTab ? styles.tabTitle : styles.title}
-      >
+      <Text role="heading" variant={isTab ? 'tabTitle' : 'screenTitle'} style={isTab ? styles.tabTitle : styles.title}>
         {title}
       </Text>
       <View style={[styles.actions, sideStyle]}>

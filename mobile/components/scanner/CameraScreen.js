@@ -57,7 +57,7 @@ export function CameraScreen({
       <View style={[styles.header, { marginTop: insets.top }]}>
         {!isTab && <IconButton label={commonText.back} icon="arrow-back" onPress={onBack} style={styles.control} />}
         <View style={[styles.control, styles.title]}>
-          <Text role="heading" variant="screenTitle" numberOfLines={1}>
+          <Text role="heading" variant="button" maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
         </View>
@@ -92,8 +92,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
     marginRight: 'auto',
-    paddingHorizontal: SPACING.card,
-    borderRadius: RADII.pill,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.tight,
+    borderRadius: RADII.card,
   },
   panel: { flexGrow: 0 },
   panelContent: { ...CONTENT_COLUMN, gap: SPACING.small, padding: SPACING.gutter },

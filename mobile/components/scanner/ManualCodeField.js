@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { scannerText } from '../../locales/scanner.js';
 import { IconButton } from '../ui/Button.js';
 import { Icon } from '../ui/Icon.js';
@@ -10,6 +11,7 @@ import { SERIAL_INPUT_PROPS, TextInput } from '../ui/TextInput.js';
 
 export function ManualCodeField({ isBusy, onSubmit }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
 
   function submitCode(code) {
@@ -23,7 +25,7 @@ export function ManualCodeField({ isBusy, onSubmit }) {
       <TextInput
         {...SERIAL_INPUT_PROPS}
         aria-label={scannerText.manualField}
-        placeholder={scannerText.manualField}
+        placeholder={isLargeText ? scannerText.shortManualField : scannerText.manualField}
         value={text}
         onChangeText={setText}
         returnKeyType="go"

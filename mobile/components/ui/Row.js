@@ -1,13 +1,12 @@
 // The rows of a section or a list.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { Icon, IconTile } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-// Above this font scale the decorative icon is omitted, to leave its width to the text.
-const MAX_SCALE_WITH_ICON = 1.5;
 const SELECTION_ICONS = { checkbox: ['square-outline', 'checkbox'], radio: ['ellipse-outline', 'checkmark-circle'] };
 
 function SelectionIcon({ role, isChecked }) {
@@ -35,12 +34,12 @@ export function Row({
   onPress,
   children,
 }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.wrapper}>
       <Container role={role} aria-checked={isChecked} onPress={onPress && (() => onPress())} style={styles.row}>
-        {icon && fontScale <= MAX_SCALE_WITH_ICON && <IconTile name={icon} tone={tone} />}
+        {icon && !isLargeText && <IconTile name={icon} tone={tone} />}
         <View style={styles.text}>
           <View style={styles.titleLine}>
             <Text variant={titleVariant} style={styles.wrappingText}>

@@ -11,5 +11,11 @@ export function Text({ variant = 'body', tone, isSecondary, style, ...props }) {
   const { colors, tones } = useTheme();
   const color = tones[tone]?.text ?? (isSecondary ? colors.textSecondary : colors.text);
   const maxScale = MAX_SCALES[variant] ?? DEFAULT_MAX_SCALE;
-  return <NativeText maxFontSizeMultiplier={maxScale} style={[TEXT_STYLES[variant], { color }, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      style={[TEXT_STYLES[variant], { color, minWidth: 0 }, style]}
+      {...props}
+    />
+  );
 }
