@@ -144,6 +144,21 @@ describe('readings', () => {
     expect(listTexts()).toEqual(expect.arrayContaining(['Passed', 'Failed']));
     await waitForEntry(unit, { done: true, readings: [{ value: 0.8 }, { value: 1 }] });
   });
+
+  test("a retest uses the template's new unit of measurement", async () => {
+    const unit = await createAssignedUnit('AcInstallation');
+    const item = (await server.listTemplateItems(unit.stage)).find(({ measurement }) => measurement?.minimum === 1);
+    await engineerClient.put('/checklist-entries', { unitId: unit.id, itemId: item.id, measuredValue: 0.8 });
+    const measurement = { unitSymbol: 'kΩ', minimum: 1000 };
+    await server.managerClient.patch(`/checklist-template-items/${item.id}`, { measurement });
+    await renderApp({ client: engineerClient, path: `/units/${unit.id}/checklist` });
+
+    await pressButton('Retest');
+    await enterText('Reading', '1500');
+    await pressButton('Save reading');
+
+    await waitForEntry(unit, { done: true, readings: [{ value: 0.8 }, { value: 1500, measurement }] });
+  });
 });
 
 describe('not applicable', () => {
