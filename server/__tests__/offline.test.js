@@ -1,6 +1,6 @@
 // Tests the offline manifest, its versions, and the batch download of unit details.
 import { randomUUID } from 'node:crypto';
-import { MAX_OFFLINE_BATCH_SIZE } from '@cellhaul/domain';
+import { MAX_OFFLINE_BATCH_SIZE, MAX_OFFLINE_SHIPMENT_COUNT } from '@cellhaul/domain';
 import { describe, expect, test } from 'vitest';
 import { expectFieldError, getIds } from './support/assertions.js';
 import { JPEG_FILE } from './support/files.js';
@@ -129,4 +129,14 @@ describe('batch download', () => {
   ])('returns 400 for %s', async (_description, unitIds) => {
     expectFieldError(await engineerClient.get(`/offline/units?unitIds=${unitIds.join(',')}`), 'unitIds');
   });
+});
+
+test('omits the shipments that changed before the last MAX_OFFLINE_SHIPMENT_COUNT, and their units', async () => {
+  await createShipment({ units: [await seedUnit()] });
+  const laterShipments = await Promise.all(Array.from({ length: MAX_OFFLINE_SHIPMENT_COUNT }, () => createShipment()));
+
+  const manifest = await getManifest(warehouseClient);
+
+  expect(getIds(manifest.shipments).sort()).toEqual(getIds(laterShipments).sort());
+  expect(manifest.units).toEqual([]);
 });

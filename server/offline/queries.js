@@ -1,13 +1,21 @@
 // SQL for the records that a phone stores before it loses its connection.
-import { ACTIVE_SHIPMENT_STATUSES, hasPermission } from '@cellhaul/domain';
+import { ACTIVE_SHIPMENT_STATUSES, hasPermission, MAX_OFFLINE_SHIPMENT_COUNT } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
 import { ALWAYS, buildListedUnitCondition, selectJsonRows } from '../database/fragments.js';
 import { aggregateVersions, selectShipmentVersion } from '../shipments/detailQueries.js';
 import { UNIT_DETAIL_COLUMNS, UNIT_VERSION } from '../units/detailQueries.js';
 
+// The limit bounds the manifest of a large fleet, which a phone could neither store nor keep current.
+const RECENT_SHIPMENT_IDS = sql`ARRAY(
+  SELECT id FROM shipments
+  WHERE status = ANY(${ACTIVE_SHIPMENT_STATUSES})
+  ORDER BY updated_at DESC, sequence DESC
+  LIMIT ${MAX_OFFLINE_SHIPMENT_COUNT}
+)`;
+
 /**
- * Returns the id and version of each record to store: the user's active shipments, and an engineer's assigned units
- * or, for other roles, the units of those shipments. Units with work left come first.
+ * Returns the id and version of each record to store: an engineer's assigned units and their active shipments or, for
+ * other roles, the active shipments that changed last and their units. Units with work left come first.
  */
 export function getOfflineManifest(database, { user }) {
   const canReadAllUnits = hasPermission(user, 'readAllUnits');
@@ -21,13 +29,14 @@ export function getOfflineManifest(database, { user }) {
       FROM manifest_units AS units
       GROUP BY shipment_id
     ) AS loads ON loads.shipment_id = shipments.id
-    WHERE status = ANY(${ACTIVE_SHIPMENT_STATUSES}) AND ${canReadAllUnits ? ALWAYS : sql`unit_versions IS NOT NULL`}
+    WHERE ${canReadAllUnits ? sql`id = ANY(${RECENT_SHIPMENT_IDS})` : sql`unit_versions IS NOT NULL`}
     ORDER BY sequence DESC`;
   return database.queryRow(sql`
     WITH manifest_units AS (
       SELECT id, shipment_id, stage, updated_at, ${UNIT_VERSION} AS version
       FROM units
-      WHERE ${buildListedUnitCondition(user)} AND ${canReadAllUnits ? sql`shipment_id IS NOT NULL` : ALWAYS}
+      WHERE ${buildListedUnitCondition(user)}
+        AND ${canReadAllUnits ? sql`shipment_id = ANY(${RECENT_SHIPMENT_IDS})` : ALWAYS}
     )
     SELECT ${selectJsonRows(units)} AS units, ${selectJsonRows(shipments)} AS shipments`);
 }

@@ -1,5 +1,5 @@
 // Downloads the records that the user needs without a connection, skipping those whose cached version is current.
-import { hasPermission, isShipmentActive, MAX_OFFLINE_BATCH_SIZE } from '@cellhaul/domain';
+import { hasPermission, isShipmentActive, MAX_OFFLINE_BATCH_SIZE, MAX_OFFLINE_SHIPMENT_COUNT } from '@cellhaul/domain';
 import { isAccessError } from '../errors.js';
 import { queryKeys } from './queryKeys.js';
 import { listRows } from './queryState.js';
@@ -51,15 +51,20 @@ async function downloadUnits({ api, queryClient, cachePersistence, user }, manif
   }
 }
 
-/** A cached shipment that has left the manifest is downloaded once more, so that it is no longer shown as active. */
-async function downloadShipments({ api, queryClient }, manifest, signal) {
+/** Returns the cached shipments that have ended since. A full manifest also omits active ones, so it shows none. */
+function findEndedShipmentIds(queryClient, manifest) {
+  if (manifest.shipments.length === MAX_OFFLINE_SHIPMENT_COUNT) return [];
   const activeIds = new Set(manifest.shipments.map(({ id }) => id));
-  const endedIds = queryClient
+  return queryClient
     .getQueriesData({ queryKey: queryKeys.allShipments })
     .filter(([, shipment]) => shipment && isShipmentActive(shipment) && !activeIds.has(shipment.id))
     .map(([, { id }]) => id);
+}
 
-  for (const id of [...findOutdatedIds(queryClient, manifest.shipments, queryKeys.shipment), ...endedIds]) {
+/** An ended shipment is downloaded once more, so that it is no longer shown as active. */
+async function downloadShipments({ api, queryClient }, manifest, signal) {
+  const outdatedIds = findOutdatedIds(queryClient, manifest.shipments, queryKeys.shipment);
+  for (const id of [...outdatedIds, ...findEndedShipmentIds(queryClient, manifest)]) {
     if (signal.aborted) return;
     try {
       const fetchRecords = async () => [await api.get(`/shipments/${id}`)];
