@@ -2,7 +2,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import {
+  configureFonts,
+  PaperProvider,
+  ThemeProvider as PaperThemeProvider,
+  useTheme as usePaperTheme,
+} from 'react-native-paper';
 import { DARK_THEME, LIGHT_THEME } from '../constants/colors.js';
 import { FONTS } from '../constants/design.js';
 import { useAdapters } from './AppContext.js';
@@ -12,11 +17,11 @@ const PAPER_SETTINGS = { icon: ({ name, color, size }) => <Ionicons name={name} 
 
 const ThemeContext = createContext(LIGHT_THEME);
 
-function createPaperTheme({ isDark, colors, tones }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+function createPaperTheme(baseTheme, { isDark, colors, tones }) {
   const inverseTheme = isDark ? LIGHT_THEME : DARK_THEME;
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
       ...baseTheme.colors,
@@ -36,6 +41,13 @@ function createPaperTheme({ isDark, colors, tones }) {
       elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
     },
   };
+}
+
+/** The base theme comes from PaperProvider, because importing MD3LightTheme bundles every Paper component. */
+function PaperThemeScope({ theme, children }) {
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => createPaperTheme(baseTheme, theme), [baseTheme, theme]);
+  return <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>;
 }
 
 export function ThemeProvider({ children }) {
@@ -60,12 +72,11 @@ export function ThemeProvider({ children }) {
     }
     return { ...theme, appearance, changeAppearance };
   }, [theme, appearance, storage]);
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   return (
     <ThemeContext value={value}>
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        {children}
+      <PaperProvider settings={PAPER_SETTINGS}>
+        <PaperThemeScope theme={theme}>{children}</PaperThemeScope>
       </PaperProvider>
     </ThemeContext>
   );
