@@ -1,4 +1,5 @@
 // How an update changes a checklist entry. The server stores the result; the app shows it while the update is queued.
+import { applyNoteUpdate, getEntryNotes, isStaleNote } from './checklistNotes.js';
 import { canMarkNotApplicable, createItemSnapshot, getEffectiveItem, hasResult, isItemComplete } from './checklists.js';
 import { ApiError, createFieldError } from './errors.js';
 import { canFillChecklist } from './permissions.js';
@@ -33,7 +34,7 @@ function getSnapshotForUpdate({ templateItem, entry, update }) {
 function isEvidenceRemoved(entry, update) {
   const isTickRemoved = entry.done && (update.done === false || Boolean(update.notApplicableReason));
   const isWaiverRemoved = entry.notApplicableReason !== null && update.notApplicableReason === null && !update.done;
-  const isNoteRemoved = entry.note !== null && update.note === null;
+  const isNoteRemoved = entry.note !== null && update.note === null && !isStaleNote(entry, update.at);
   return isTickRemoved || isWaiverRemoved || isNoteRemoved;
 }
 
@@ -50,11 +51,6 @@ function isRepeatedResult({ user, entry, update }) {
   return update.measuredValue != null && entry.readings.some(({ id }) => id === update.readingId);
 }
 
-function appendNote(oldNote, note) {
-  if (!oldNote || !note) return oldNote ?? note;
-  return `\n${oldNote}\n`.includes(`\n${note}\n`) ? oldNote : `${oldNote}\n${note}`;
-}
-
 /** Returns the part of `change.update` that applies. A stale update only adds to the entry. */
 function getEffectiveUpdate(change) {
   const { entry, update } = change;
@@ -65,7 +61,7 @@ function getEffectiveUpdate(change) {
     ...update,
     done: (isOpen && update.done) || undefined,
     notApplicableReason: (isOpen && update.notApplicableReason) || undefined,
-    note: appendNote(entry.note, update.note),
+    note: update.note ?? undefined,
   };
 }
 
@@ -110,9 +106,10 @@ export function applyEntryUpdate({ user, templateItem, entry, update }) {
   const attribution = { byUserId: user.id, byUserName: user.name, at };
   const item = getSnapshotForUpdate({ templateItem, entry, update });
   const oldEntry = { ...EMPTY_ENTRY, ...entry };
-  const updatedEntry = { ...oldEntry, itemId: templateItem.id, stage: templateItem.stage, item };
+  const noteFields =
+    note === undefined ? { notes: getEntryNotes(oldEntry) } : applyNoteUpdate(oldEntry, note, attribution);
+  const updatedEntry = { ...oldEntry, ...noteFields, itemId: templateItem.id, stage: templateItem.stage, item };
 
-  if (note !== undefined) updatedEntry.note = note;
   if (done !== undefined) updatedEntry.done = done;
   if (done) updatedEntry.notApplicableReason = null;
   if (notApplicableReason !== undefined) updatedEntry.notApplicableReason = notApplicableReason;

@@ -3,6 +3,7 @@ export * from './advances.js';
 export * from './attention.js';
 export * from './bulkActions.js';
 export * from './checklistEntries.js';
+export * from './checklistNotes.js';
 export * from './checklists.js';
 export * from './defects.js';
 export * from './displayNames.js';

@@ -51,6 +51,21 @@ describe('entries', () => {
     expect(await listEntries(unit)).toMatchObject([{ done: false, note: null }]);
   });
 
+  test("keeps another person's newer note when the older note of the person who ticked arrives", async () => {
+    const unit = await seedAssignedUnit();
+    await updateEntry(unit, tickItem, { done: true, at: '2026-03-01T08:00:00Z' });
+    await updateEntry(unit, tickItem, { note: 'Seal broken', at: '2026-03-01T10:00:00Z' }, managerClient);
+
+    await updateEntry(unit, tickItem, { note: 'Tag 41', at: '2026-03-01T09:00:00Z' });
+
+    const [entry] = await listEntries(unit);
+    expect(entry.note).toBe('Seal broken\nTag 41');
+    expect(entry.notes).toMatchObject([
+      { text: 'Tag 41', byUserName: engineerClient.user.name, at: '2026-03-01T09:00:00.000Z' },
+      { text: 'Seal broken', byUserName: managerClient.user.name, at: '2026-03-01T10:00:00.000Z' },
+    ]);
+  });
+
   test('lists in stage and item order across pages, and filters by stage', async () => {
     const unit = await seedAssignedUnit();
     const items = [...(await listTemplateItems('InTransit')), tickItem];

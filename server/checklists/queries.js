@@ -11,9 +11,15 @@ const READINGS = sql`
   WHERE entry_id = entries.id AND entries.measured_value IS NOT NULL
   ORDER BY readings.at, sequence`;
 
+const NOTES = sql`
+  SELECT text, "isReplaced", "byUserId", ${selectUserName(sql`"byUserId"`)} AS "byUserName", note.at
+  FROM jsonb_to_recordset(entries.notes) AS note (text text, "isReplaced" boolean, "byUserId" uuid, at text)
+  WHERE entries.notes <> '[]'`;
+
 const ENTRY_COLUMNS = sql`
   entries.id, entries.unit_id AS "unitId", entries.item_id AS "itemId", entries.stage, entries.item_snapshot AS item,
   entries.done, entries.not_applicable_reason AS "notApplicableReason", entries.note,
+  ${selectJsonRows(NOTES)} AS notes,
   entries.measured_value AS "measuredValue", ${selectJsonRows(READINGS)} AS readings,
   ${selectPhotoUrls(sql`entry_id = entries.id`)} AS "photoUrls",
   entries.by_user_id AS "byUserId", ${selectUserName(sql`entries.by_user_id`)} AS "byUserName",
@@ -63,18 +69,19 @@ export async function listEntryPage(database, { unitId, stage, cursor, limit }) 
 }
 
 export async function upsertEntries(transaction, entries) {
+  const rows = entries.map((entry) => ({ ...entry, notes: entry.notes.map(({ byUserName, ...note }) => note) }));
   await transaction.queryRows(sql`
     INSERT INTO checklist_entries (id, unit_id, item_id, stage, item_snapshot, done, not_applicable_reason, note,
-                                   measured_value, by_user_id, at, superseded_at)
-    SELECT id, "unitId", "itemId", stage, item, done, "notApplicableReason", note, "measuredValue", "byUserId", at,
-           "supersededAt"
-    FROM json_to_recordset(${JSON.stringify(entries)})
+                                   notes, measured_value, by_user_id, at, superseded_at)
+    SELECT id, "unitId", "itemId", stage, item, done, "notApplicableReason", note, notes, "measuredValue", "byUserId",
+           at, "supersededAt"
+    FROM json_to_recordset(${JSON.stringify(rows)})
       AS entry (id uuid, "unitId" uuid, "itemId" uuid, stage stage, item jsonb, done boolean,
-                "notApplicableReason" text, note text, "measuredValue" double precision, "byUserId" uuid, at timestamptz,
-                "supersededAt" timestamptz)
+                "notApplicableReason" text, note text, notes jsonb, "measuredValue" double precision, "byUserId" uuid,
+                at timestamptz, "supersededAt" timestamptz)
     ON CONFLICT (id) DO UPDATE
     SET item_snapshot = excluded.item_snapshot, done = excluded.done,
-        not_applicable_reason = excluded.not_applicable_reason, note = excluded.note,
+        not_applicable_reason = excluded.not_applicable_reason, note = excluded.note, notes = excluded.notes,
         measured_value = excluded.measured_value, by_user_id = excluded.by_user_id, at = excluded.at`);
 }
 

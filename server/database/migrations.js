@@ -9,12 +9,13 @@ const UNDEFINED_TABLE = '42P01';
 
 function discardMessage() {}
 
-/** Returns the names of the migrations that it applied. Concurrent calls wait for each other. */
-export async function applyMigrations(databaseUrl) {
+/** Returns the names of the migrations that it applied, at most `count`. Concurrent calls wait for each other. */
+export async function applyMigrations(databaseUrl, { count = Infinity } = {}) {
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATION_DIRECTORY,
     direction: 'up',
+    count,
     migrationsTable: 'migrations',
     singleTransaction: true,
     advisoryLockMode: 'wait',

@@ -84,7 +84,7 @@ function buildCheck(unit, { item, entry, problems }, index) {
     text: item.text,
     result: getCheckResult({ entry, problems }),
     problemText: problems.map((problem) => PROBLEM_NAMES[problem]).join(', '),
-    ...(entry && pickFields(entry, ['note', 'notApplicableReason', 'byUserName', 'at'])),
+    ...(entry && pickFields(entry, ['notes', 'notApplicableReason', 'byUserName', 'at'])),
     latestReading: entry?.readings.at(-1),
     photoRows: buildPhotoRows(unit, entry?.photoUrls ?? []),
   };
@@ -96,11 +96,11 @@ function getReadingResult({ value, measurement }) {
   return isWithinLimits(value, measurement) ? 'Pass' : 'Fail';
 }
 
-function buildMeasurement({ stage, item, note, readings, supersededAt }) {
+function buildMeasurement({ stage, item, notes, readings, supersededAt }) {
   return {
     stage,
     text: item.text,
-    note,
+    notes,
     supersededAt,
     readings: readings.map((reading, index) => ({
       ...pickFields(reading, ['value', 'measurement', 'byUserName', 'at']),

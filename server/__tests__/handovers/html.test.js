@@ -67,6 +67,21 @@ test('keeps the readings of a checklist that was reset, and passes none that has
   expect(await getHandoverText(unit)).toMatch(/checklist reset [^·]+ none set 50 kWh Superseded Recorded/);
 });
 
+test('prints each note with its own author and time, under a check and under a reading', async () => {
+  const otherFixtures = createHandoverFixtures(await server.createClient('manager', { name: 'Inspector' }));
+  const unit = await createCertifiedUnit();
+  await updateEntry(unit, commissioningItem, { done: true, note: 'Both trip', at: '2026-03-01T08:00:00Z' });
+  await otherFixtures.updateEntry(unit, commissioningItem, { note: 'Witnessed', at: '2026-03-01T09:00:00Z' });
+  await otherFixtures.updateEntry(unit, insulationItem, { note: 'Dry weather', at: '2026-03-01T10:00:00Z' });
+
+  const text = await getHandoverText(unit);
+
+  expect(text).toContain(
+    'Both trip Earlier note by Manager, 1 Mar 2026, 08:00 UTC Witnessed Note by Inspector, 1 Mar 2026, 09:00',
+  );
+  expect(text).toContain('Dry weather Note by Inspector, 1 Mar 2026, 10:00 UTC');
+});
+
 test('prints a not-applicable item with its reason', async () => {
   const unit = await createCertifiedUnit({ stage: 'PortArrived' });
   await updateEntry(unit, customsItem, { notApplicableReason: 'Delivered by road' });

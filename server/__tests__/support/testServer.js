@@ -23,9 +23,10 @@ function createRecordingMailer() {
   return { messages, sendMail: async (message) => messages.push(message) };
 }
 
-/** `appOptions` override the arguments of `createApp`. */
-export async function createTestServer(appOptions = {}) {
+/** `appOptions` override the arguments of `createApp`. `prepareDatabase(databaseUrl)` runs before the migrations. */
+export async function createTestServer({ prepareDatabase, ...appOptions } = {}) {
   const { databaseUrl, dropDatabase } = await createTestDatabase();
+  await prepareDatabase?.(databaseUrl);
   await applyMigrations(databaseUrl);
 
   const logger = appOptions.logger ?? pino({ level: 'error' });

@@ -1,0 +1,38 @@
+// Tests that records stored under migration 0008 are complete after the later migrations.
+import { readFile } from 'node:fs/promises';
+import pg from 'pg';
+import { expect, test } from 'vitest';
+import { applyMigrations } from '../../database/migrations.js';
+import { getSuccessBody } from '../support/fixtures.js';
+import { createTestContext } from '../support/testContext.js';
+
+async function prepareDatabase(databaseUrl) {
+  await applyMigrations(databaseUrl, { count: 8 });
+  const statements = await readFile(new URL('support/records0008.sql', import.meta.url), 'utf8');
+  const pool = new pg.Pool({ connectionString: databaseUrl });
+  await pool.query(statements).finally(() => pool.end());
+}
+
+const { managerClient, getUnit } = await createTestContext({ prepareDatabase });
+const { id: unitId } = await getSuccessBody(managerClient.get('/units/lookup?code=OLD-1'));
+const unit = await getUnit(unitId);
+
+test('a note keeps its text, and each part gets the author that the audit trail names', () => {
+  expect(unit.checklistEntries[0]).toMatchObject({
+    done: true,
+    byUserName: 'Ada',
+    note: 'Tag 41\nЗаземление проверено',
+    notes: [
+      { text: 'Tag 41', isReplaced: false, byUserName: 'Ben', at: '2026-03-01T09:00:00.000Z' },
+      { text: 'Заземление проверено', isReplaced: false, byUserName: 'Ada', at: '2026-03-01T10:00:00.000Z' },
+    ],
+  });
+});
+
+test('a removed note stays removed', () => {
+  expect(unit.checklistEntries[1]).toMatchObject({ note: null, notes: [] });
+});
+
+test('a stored handover stays current', () => {
+  expect(unit.documents).toMatchObject([{ type: 'Handover', isOutdated: false }]);
+});
