@@ -1,5 +1,6 @@
 // How a scanned or typed code resolves to a unit: always whole, never by prefix, and without regard to case.
 import { normalizeScanPayload, parseScanPayload } from './labels/index.js';
+import { SERIAL_PATTERN } from './limits.js';
 
 export function getCodeKey(code) {
   return normalizeScanPayload(code).toLowerCase();
@@ -45,9 +46,9 @@ export function getUpdatedQrCode(unit, changes) {
   return qrCode === null || isUnchangedSerialCode ? serial : qrCode;
 }
 
-/** Returns the key of the serial that the label `qrCode` states when it is not `serial`, and null otherwise. */
+/** Returns the key of the serial that the label `qrCode` states when another unit could have it, and null otherwise. */
 export function findOtherSerialKey({ serial, qrCode }) {
   if (!qrCode || qrCode === serial) return null;
-  const labelSerial = parseScanPayload(qrCode).serial;
-  return labelSerial && getCodeKey(labelSerial) !== getCodeKey(serial) ? getCodeKey(labelSerial) : null;
+  const serialKey = getCodeKey(parseScanPayload(qrCode).serial ?? '');
+  return SERIAL_PATTERN.test(serialKey) && serialKey !== getCodeKey(serial) ? serialKey : null;
 }

@@ -1,6 +1,7 @@
 // Tests how a scanned or typed code resolves to a unit.
 import { expect, test } from 'vitest';
 import {
+  findOtherSerialKey,
   getScanCodeKeys,
   getUnitCodeKeys,
   getUpdatedQrCode,
@@ -52,4 +53,13 @@ test.each([
   ['TAG-77', { qrCode: null }, 'BX-0001'],
 ])('the qrCode %s of BX-0001 after %j is %s', (qrCode, changes, expectedQrCode) => {
   expect(getUpdatedQrCode({ serial: 'BX-0001', qrCode }, changes)).toBe(expectedQrCode);
+});
+
+test.each([
+  ['SN:BX-0002', 'bx-0002'],
+  ['SN:bx-0001', null],
+  ['https://id.example.com/u/77', null],
+  ['{"sn":"BX-\\ud800"}', null],
+])('the other serial key of BX-0001 with the qrCode %s is %s', (qrCode, expectedKey) => {
+  expect(findOtherSerialKey({ serial: 'BX-0001', qrCode })).toBe(expectedKey);
 });

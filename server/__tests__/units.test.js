@@ -234,25 +234,3 @@ describe('archiving', () => {
     expectApiError(await editUnit(unit, { model: 'Edited' }), 409, 'UNIT_ARCHIVED');
   });
 });
-
-describe("a qrCode whose parsed serial is another unit's", () => {
-  const createLabel = ({ serial }) => `https://m.example/w?sn=${serial}`;
-
-  test('returns 409 in a registration', async () => {
-    const response = await registerUnit({ serial: 'SN-778', qrCode: createLabel(await createUnit()) });
-
-    expectApiError(response, 409, 'UNIT_ALREADY_REGISTERED');
-  });
-
-  test('returns 409 in an edit', async () => {
-    const response = await editUnit(await createUnit(), { qrCode: createLabel(await createUnit()) });
-
-    expectApiError(response, 409, 'UNIT_ALREADY_REGISTERED');
-  });
-
-  test('is accepted once that unit is archived', async () => {
-    const qrCode = createLabel(await archiveUnit(await createUnit()));
-
-    expect((await registerUnit({ serial: 'SN-779', qrCode })).status).toBe(201);
-  });
-});

@@ -1,4 +1,4 @@
-// Lists and applies the pending SQL migrations in server/migrations.
+// Lists and applies the pending migrations in server/migrations.
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -37,6 +37,6 @@ async function listAppliedMigrations(pool) {
 /** Returns the names of the migrations that `applyMigrations` would apply. It changes nothing. */
 export async function listPendingMigrations(pool) {
   const [fileNames, appliedNames] = await Promise.all([readdir(MIGRATION_DIRECTORY), listAppliedMigrations(pool)]);
-  const names = fileNames.filter((name) => /^\d.*\.sql$/.test(name)).map((name) => path.basename(name, '.sql'));
+  const names = fileNames.filter((name) => /^\d.*\.(sql|js)$/.test(name)).map((name) => path.parse(name).name);
   return names.filter((name) => !appliedNames.includes(name));
 }

@@ -1,7 +1,7 @@
 // SQL that reads, locks and writes units and their scannable codes.
 import { getUnitCodeKeys } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
-import { selectUserName } from '../database/fragments.js';
+import { selectJsonRow, selectUserName } from '../database/fragments.js';
 
 // Names are subqueries rather than joins, so that these columns also serve in RETURNING.
 export const UNIT_COLUMNS = sql`
@@ -28,23 +28,40 @@ export function listUnitsByCodeKeys(database, codeKeys) {
     WHERE id = ANY(ARRAY(SELECT unit_id FROM unit_codes WHERE code_key = ANY(${codeKeys})))`);
 }
 
+/** Returns each unit whose label states one of `serialKeys` in place of its own serial, and any `statedUnit` with it. */
+export function listLabelsBySerialKeys(database, serialKeys) {
+  const statedUnit = sql`
+    SELECT id, serial, qr_code AS "qrCode" FROM units WHERE serial_key = labels.label_serial_key AND archived_at IS NULL`;
+  return database.queryRows(sql`
+    SELECT id, serial, qr_code AS "qrCode", label_serial_key AS "labelSerialKey",
+           ${selectJsonRow(statedUnit)} AS "statedUnit"
+    FROM units AS labels
+    WHERE label_serial_key = ANY(ARRAY(SELECT json_array_elements_text(${JSON.stringify(serialKeys)})))
+      AND label_serial_key IS NOT NULL AND archived_at IS NULL`);
+}
+
+/** Serializes label checks until the transaction ends. A transaction takes it after its row locks. */
+export async function lockLabelChecks(transaction) {
+  await transaction.queryRows(sql`SELECT pg_advisory_xact_lock(hashtext('label_checks'))`);
+}
+
 /** Every write to a unit's record holds this lock. The ORDER BY gives concurrent transactions one lock order. */
 export function lockUnits(transaction, unitIds) {
   return transaction.queryRows(sql`
     SELECT ${UNIT_COLUMNS} FROM units WHERE id = ANY(${unitIds}) ORDER BY id FOR NO KEY UPDATE`);
 }
 
-/** Inserts `units`, which have their `id` and `qrCode`, each with its first stage event. */
+/** Inserts `units`, which have their `id`, `qrCode` and `labelSerialKey`, each with its first stage event. */
 export async function insertUnits(transaction, { units, createdBy }) {
   await transaction.queryRows(sql`
     WITH inserted_units AS (
       INSERT INTO units (id, serial, qr_code, model, capacity_kwh, power_kw, chemistry, manufacture_date,
-                         site_id, site_position, created_by)
+                         site_id, site_position, label_serial_key, created_by)
       SELECT id, serial, "qrCode", model, "capacityKwh", "powerKw", chemistry, "manufactureDate",
-             "siteId", "sitePosition", ${createdBy}
+             "siteId", "sitePosition", "labelSerialKey", ${createdBy}
       FROM json_to_recordset(${JSON.stringify(units)})
         AS unit (id uuid, serial text, "qrCode" text, model text, "capacityKwh" numeric, "powerKw" numeric,
-                 chemistry text, "manufactureDate" date, "siteId" uuid, "sitePosition" text)
+                 chemistry text, "manufactureDate" date, "siteId" uuid, "sitePosition" text, "labelSerialKey" text)
       RETURNING id, stage, stage_entered_at, created_by
     )
     INSERT INTO stage_events (unit_id, to_stage, at, by_user_id)
@@ -88,7 +105,7 @@ function updateUnitColumns(transaction, units, assignments) {
 
 export async function updateUnitFields(transaction, unit) {
   const assignments = sql`
-    serial = ${unit.serial}, qr_code = ${unit.qrCode}, model = ${unit.model},
+    serial = ${unit.serial}, qr_code = ${unit.qrCode}, label_serial_key = ${unit.labelSerialKey}, model = ${unit.model},
     capacity_kwh = ${unit.capacityKwh}, power_kw = ${unit.powerKw}, chemistry = ${unit.chemistry},
     manufacture_date = ${unit.manufactureDate}, site_id = ${unit.siteId}, site_position = ${unit.sitePosition}`;
   const [updatedUnit] = await updateUnitColumns(transaction, [unit], assignments);

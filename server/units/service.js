@@ -18,6 +18,7 @@ import { deletePlannedMemberships, listShipmentsOfUnits } from '../shipments/que
 import { findUser } from '../users/queries.js';
 import { addUnitUpdateEvents, assertUnitAccess, lockWritableUnit } from './access.js';
 import { findUnitDetail } from './detailQueries.js';
+import { assertNoLabelConflict } from './labelConflicts.js';
 import {
   deleteUnitCodes,
   findUnit,
@@ -64,25 +65,23 @@ export async function lookUpUnit(database, { user, code }) {
   return unit;
 }
 
-/** unit_codes_pkey refuses an equal code, but not a `qrCode` that resolves to another unit by its parsed serial. */
-async function assertLabelUnused(database, unit) {
-  const serialKey = findOtherSerialKey(unit);
-  if (!serialKey) return;
-
-  const owner = resolveScannedUnit(unit.qrCode, indexUnitsByCodeKey(await listUnitsByCodeKeys(database, [serialKey])));
-  if (owner && owner.id !== unit.id) throw new ApiError('UNIT_ALREADY_REGISTERED');
+/** A caller that has parsed the label passes `labelSerialKey`, because parsing 50,000 labels takes over a second. */
+function createUnitRow(fields) {
+  const { labelSerialKey = findOtherSerialKey(fields) } = fields;
+  // V8 takes twice as long when the literal starts with the spread.
+  return { id: randomUUID(), ...fields, qrCode: fields.qrCode ?? fields.serial, labelSerialKey };
 }
 
 /** Registers one unit for each element of `unitFields`, which `unitSchema` has parsed. Returns their ids. */
 export async function registerUnits(transaction, { user, unitFields }) {
-  const units = unitFields.map((fields) => ({ ...fields, id: randomUUID(), qrCode: fields.qrCode ?? fields.serial }));
+  const units = unitFields.map(createUnitRow);
   await insertUnits(transaction, { units, createdBy: user.id });
   await insertUnitCodes(transaction, units);
+  await assertNoLabelConflict(transaction, units);
   return units.map(({ id }) => id);
 }
 
 export async function registerUnit(transaction, { user, ...fields }) {
-  await assertLabelUnused(transaction, fields);
   const [unitId] = await registerUnits(transaction, { user, unitFields: [fields] });
   const unit = await findUnit(transaction, unitId);
   addUnitUpdateEvents(transaction, [unit]);
@@ -94,10 +93,13 @@ export async function updateUnit(transaction, { user, unitId, ...changes }) {
   if (!isSiteChangeOnly && !hasPermission(user, 'registerUnits')) throw new ApiError('FORBIDDEN');
 
   const unit = await lockWritableUnit(transaction, { user, unitId });
-  const qrCode = getUpdatedQrCode(unit, changes);
-  const updatedUnit = await updateUnitFields(transaction, { ...unit, ...changes, qrCode });
-  if (qrCode !== unit.qrCode) await assertLabelUnused(transaction, updatedUnit);
-  await updateUnitCodes(transaction, updatedUnit);
+  const editedUnit = { ...unit, ...changes, qrCode: getUpdatedQrCode(unit, changes) };
+  editedUnit.labelSerialKey = findOtherSerialKey(editedUnit);
+  const updatedUnit = await updateUnitFields(transaction, editedUnit);
+  if (editedUnit.serial !== unit.serial || editedUnit.qrCode !== unit.qrCode) {
+    await updateUnitCodes(transaction, editedUnit);
+    await assertNoLabelConflict(transaction, [editedUnit]);
+  }
 
   await auditUnitChanges(transaction, { user, action: 'unit.update', units: [unit], updatedUnits: [updatedUnit] });
   addUnitUpdateEvents(transaction, [updatedUnit]);

@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 import { applyMigrations } from '../../database/migrations.js';
-import { getSuccessBody } from '../support/fixtures.js';
+import { expectApiError } from '../support/assertions.js';
+import { getSuccessBody, UNIT_FIELDS } from '../support/fixtures.js';
 import { createTestContext } from '../support/testContext.js';
 
 async function prepareDatabase(databaseUrl) {
@@ -35,4 +36,16 @@ test('a removed note stays removed', () => {
 
 test('a stored handover stays current', () => {
   expect(unit.documents).toMatchObject([{ type: 'Handover', isOutdated: false }]);
+});
+
+test('the serial that a stored label states cannot be registered', async () => {
+  const response = await managerClient.post('/units', { ...UNIT_FIELDS, serial: 'STATED-1' });
+
+  expectApiError(response, 409, 'UNIT_ALREADY_REGISTERED');
+});
+
+test("a stored unit whose serial another unit's label states can still be edited", async () => {
+  const response = await managerClient.patch(`/units/${unitId}`, { serial: 'OLD-1', model: 'Edited' });
+
+  expect(response.status).toBe(200);
 });
