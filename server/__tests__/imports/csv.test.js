@@ -29,12 +29,41 @@ test.each([
   ['a sep= line', `sep=|\n${replaceDelimiter('|')}`],
   ['a title that has commas, above semicolons', `Packing list, order 7, lot 2, final\n\n${replaceDelimiter(';')}`],
   ['a delimiter at the end of each data row', SAMPLE.replace(/(?<=\d)\n/g, ',\n')],
+  ['a formula that keeps leading zeros', SAMPLE.replace('000731', '="000731"')],
   ['rows of delimiters and spaces', `${SAMPLE},,,,,,,\n   \n`],
 ])('reads the sample with %s', async (_description, content) => {
   const { records, errors } = await parseFile('units', content);
 
   expect(errors).toEqual([]);
   expect(records.map(({ fields }) => Object.values(fields))).toEqual(SAMPLE_VALUES);
+});
+
+test.each([
+  ['gbk', '江苏储能电站'],
+  ['gbk', 'A区'],
+  ['cp1251', 'Уфа'],
+  ['shift_jis', '北海道'],
+])('refuses a %s file with the site %s, and says how to save it', async (encoding, name) => {
+  const bytes = iconv.encode(`Site name,Region\n${name},North`, encoding);
+
+  await expect(parseFile('sites', bytes)).rejects.toThrow(/characters can't be read.* CSV UTF-8/);
+});
+
+test('refuses a UTF-8 file to which a Windows-1252 row was appended', async () => {
+  const bytes = Buffer.concat([Buffer.from('Name,Region\nMünchen,Bayern\n'), iconv.encode('Köln,NRW', 'cp1252')]);
+
+  await expect(parseFile('sites', bytes)).rejects.toThrow(/characters can't be read/);
+});
+
+test.each([
+  ['cp1252', 'Conceição'],
+  ['cp1252', '“Äänekoski” – 40 °C'],
+  ['utf-8', '江苏储能电站'],
+  ['utf-16', 'Уфа'],
+])('reads a %s file with the site %s', async (encoding, name) => {
+  const result = await parseFile('sites', iconv.encode(`Site name,Region\n${name},North`, encoding));
+
+  expect(getFieldValues(result, 'name')).toEqual([name]);
 });
 
 test('rowNumber counts titles and empty rows, but not a line break in a cell', async () => {

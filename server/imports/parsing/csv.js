@@ -9,6 +9,11 @@ import { appendRow, HEADER_SEARCH_ROW_COUNT } from './rows.js';
 const ENCODINGS = ['utf-8', 'cp1252', 'utf-16', 'utf-16-le', 'utf-16-be'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
+// Any bytes decode as Windows-1252. Western text has no undefined byte, no UTF-8 sequence and no run of three accented
+// letters, and has consecutive non-ASCII characters only beside a lower-case letter, as in "Größe".
+const MOJIBAKE = /\ufffd|[ÂÃ][\xa0-\xbf]|[\xa1-\xff]{3}|(?<![a-z\xa1-\uffff])[\xa1-\uffff]{2,}(?![a-z\xa1-\uffff])/;
+// Some programs write ="000731" so that a spreadsheet keeps the leading zeros.
+const TEXT_FORMULA = /^="([^"]*)"$/;
 
 const PARSER_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -20,10 +25,16 @@ const PARSER_OPTIONS = {
 
 function decodeText(bytes) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
-  if (encoding) return iconv.decode(bytes, encoding);
-  throw new ApiError('UNSUPPORTED_FILE_TYPE', {
-    message: 'Save the spreadsheet as XLSX or CSV UTF-8, with no password',
-  });
+  if (!encoding) {
+    const message = 'Save the spreadsheet as XLSX or CSV UTF-8, with no password';
+    throw new ApiError('UNSUPPORTED_FILE_TYPE', { message });
+  }
+  const text = iconv.decode(bytes, encoding);
+  if (encoding === 'Windows-1252' && MOJIBAKE.test(text)) {
+    const message = "Some of this file's characters can't be read. Save the spreadsheet as XLSX or CSV UTF-8.";
+    throw new ApiError('UNREADABLE_SPREADSHEET', { message });
+  }
+  return text;
 }
 
 /** Returns the delimiter that yields the most known headers. Counting characters fails on titles and decimal commas. */
@@ -43,7 +54,7 @@ export function readCsvSheet(bytes, scoreHeaderRow) {
   const rows = [];
 
   function appendRecord(record, { records, empty_lines: emptyLineCount }) {
-    const cells = record.map((cell) => unescapeFormula(cell.trim()));
+    const cells = record.map((cell) => unescapeFormula(cell.trim().replace(TEXT_FORMULA, '$1')));
     appendRow(rows, { rowNumber: records + emptyLineCount, cells, fieldCount: record.length });
   }
 
