@@ -57,8 +57,18 @@ describe('numbers', () => {
     ['1.5° W', -1.5],
     ['-1.5°', -1.5],
     ['-1.5 W', 'error'],
+    ['48.1 N', 'error'],
   ])('reads the longitude %j as %j', (cell, expectedValue) => {
     expect(readCells('longitude', [cell])).toEqual([expectedValue]);
+  });
+
+  test.each([
+    ['Latitude (°S)', 33.1, -33.1],
+    ['Latitude (S)', '33.1 N', 33.1],
+    ['Latitude (°S)', '-33.1', 'error'],
+    ['Latitude (°N/°S)', '33.1', 33.1],
+  ])('under "%s", reads %j as %j', (header, cell, expectedValue) => {
+    expect(readCells('latitude', [cell], { header })).toEqual([expectedValue]);
   });
 });
 
@@ -116,6 +126,7 @@ test.each([
   ['chemistry', 'Zinc-air', 'Zinc-air'],
   ['name', 'Mill Lane\r\nphase 2', 'Mill Lane phase 2'],
   ['model', '#REF!', 'error'],
+  ['qrCode', '1.23457E+11', 'error'],
   ['qrCode', 'u\u0308\u00a07', 'u\u0308\u00a07'],
 ])('reads the %s %j as %j', (fieldName, cell, expectedValue) => {
   expect(readCells(fieldName, [cell])).toEqual([expectedValue]);

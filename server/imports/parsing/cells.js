@@ -6,8 +6,11 @@ import { findRatingUnit } from './ratingUnits.js';
 
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|SPILL|VALUE)!)$/;
 const HEMISPHERE_SUFFIX = /^(-?[\d.,]+) ?°? ?([NESW])?$/i;
+const HEADER_HEMISPHERE = /[([](?:°|deg\w*)? ?([SW])[)\]]/i;
 // A spreadsheet keeps 15 significant digits of a number.
 const SMALLEST_ROUNDED_NUMBER = 1e15;
+// A spreadsheet saves a number of 12 or more digits to CSV as it displays it, such as 1.23457E+11.
+const ROUNDED_NUMBER_TEXT = /^\d([.,]\d+)?E\+\d\d$/;
 
 const DATE_NOTATION = {
   optionName: 'dateOrder',
@@ -24,7 +27,7 @@ const NUMBER_NOTATION = {
 };
 
 function parseCode(cell) {
-  if (typeof cell === 'number' && cell >= SMALLEST_ROUNDED_NUMBER) {
+  if (typeof cell === 'number' ? cell >= SMALLEST_ROUNDED_NUMBER : ROUNDED_NUMBER_TEXT.test(cell)) {
     return { message: 'The spreadsheet has rounded this long number. Format the column as text and enter it again.' };
   }
   return SPREADSHEET_ERROR.test(cell) ? { message: "This cell's formula has failed" } : { value: String(cell) };
@@ -107,10 +110,19 @@ function parseRatingColumn(column) {
   });
 }
 
-function interpretCoordinate(cell) {
-  const [, degrees, hemisphere = ''] = (typeof cell === 'string' && cell.match(HEMISPHERE_SUFFIX)) || [];
-  const sign = /[SW]/i.test(hemisphere) ? '-' : '';
-  return { values: interpretNumber(degrees ? sign + degrees : cell), isBelowThousand: true };
+function parseCoordinateColumn(column, signsByHemisphere) {
+  const headerHemisphere = column.header.match(HEADER_HEMISPHERE)?.[1];
+  const hemispheres = Object.keys(signsByHemisphere).join('/');
+  const message = `Write the ${column.fieldName} in decimal degrees, with a sign or ${hemispheres} but not both`;
+  return parseNumberColumn(column, (cell) => {
+    const [, degrees = cell, hemisphere = headerHemisphere] = String(cell).match(HEMISPHERE_SUFFIX) ?? [];
+    const sign = hemisphere ? signsByHemisphere[hemisphere.toUpperCase()] : 1;
+    if (!sign || (sign < 0 && /^[-−]/.test(cell))) return { values: new Map(), message };
+
+    const numbers = interpretNumber(typeof cell === 'number' ? cell : degrees);
+    const values = new Map([...numbers].map(([separator, number]) => [separator, sign * number]));
+    return { values, message, isBelowThousand: true };
+  });
 }
 
 const COLUMN_PARSERS = {
@@ -126,8 +138,8 @@ const COLUMN_PARSERS = {
   sitePosition: ({ cells }) => cells.map(parseText),
   name: ({ cells }) => cells.map(parseName),
   region: ({ cells }) => cells.map(parseName),
-  latitude: (column) => parseNumberColumn(column, interpretCoordinate),
-  longitude: (column) => parseNumberColumn(column, interpretCoordinate),
+  latitude: (column) => parseCoordinateColumn(column, { N: 1, S: -1 }),
+  longitude: (column) => parseCoordinateColumn(column, { E: 1, W: -1 }),
 };
 
 /** Returns a Map from each distinct one of the filled `cells` to `{ value }`, or to `{ message, question? }`. */

@@ -5,7 +5,7 @@ const EXPONENTS_BY_PREFIX = { '': -3, k: 0, m: 3, g: 6 };
 // A unit stands alone, or ends a name such as "capacityKwh". Registers add suffixes, as in "MWelec" and "MWac".
 const UNIT_PATTERN = new RegExp(
   [
-    '(?<=^|[^a-z]|capacity|energy|power)',
+    '(?<=^|[^a-z°]|capacity|energy|power)',
     '(?:(?<prefix>kilo|mega|giga|[kmg])[-_ ]?)?',
     '(?:(?<watt>watts?|w)(?<hour>[-_·. ]?(?:hours?|hrs?|h))?|ah|var|va)',
     '(?:ac|dc|elec|el|e|p)?(?![a-z])',

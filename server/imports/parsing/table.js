@@ -1,5 +1,4 @@
 // Finds the table in a sheet: its headers and its data rows, without titles, repeated headers and totals.
-import { isDeepStrictEqual } from 'node:util';
 import { ApiError, MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from '@cellhaul/domain';
 import { isRatingHeader } from './columnMapping.js';
 import { findRatingUnit, isUnitSymbol } from './ratingUnits.js';
@@ -13,6 +12,17 @@ export function toHeader(cell) {
   return line.slice(0, MAX_NAME_LENGTH).toWellFormed().trim();
 }
 
+function getCellKey(cell) {
+  return String(cell).toLowerCase();
+}
+
+function isRepetitionOf({ cells }, originalCells) {
+  return (
+    cells.length === originalCells.length &&
+    cells.every((cell, index) => getCellKey(cell) === getCellKey(originalCells[index]))
+  );
+}
+
 function hasDigit(cell) {
   return /\d/.test(cell);
 }
@@ -22,17 +32,29 @@ function isUnitOnly(cell) {
   return isUnitSymbol(cell) && /^[kmg]|h$/i.test(findRatingUnit(cell).symbol);
 }
 
+function omitUnits(cells) {
+  return cells.filter((cell) => !isUnitOnly(cell));
+}
+
+/** Whether the row has a unit, and nothing else, in the rating columns of `headerCells`. */
+function hasRatingUnits({ cells }, headerCells) {
+  const ratingCells = cells.filter(
+    (cell, index) => isFilled(cell) && isRatingHeader(toHeader(headerCells[index] ?? '')),
+  );
+  return ratingCells.length > 0 && ratingCells.every(isUnitSymbol);
+}
+
 /** Whether the row states the units of the columns, as in "-, -, MWh, MW, ISO 8601". */
 function isUnitsRow({ cells }, { kind, headerCells }) {
   const unitCount = cells.filter(isUnitOnly).length;
   // A site needs no digit, and "KW" and "MW" are also country codes.
-  if (kind === 'sites') return unitCount > 0 && isSeparatorRow({ cells: cells.filter((cell) => !isUnitOnly(cell)) });
+  if (kind === 'sites') return unitCount > 0 && isSeparatorRow({ cells: omitUnits(cells) });
+  return hasRatingUnits({ cells }, headerCells) || unitCount > cells.filter(hasDigit).length;
+}
 
-  const ratingCells = cells.filter(
-    (cell, index) => isFilled(cell) && isRatingHeader(toHeader(headerCells[index] ?? '')),
-  );
-  if (ratingCells.length > 0 && ratingCells.every(isUnitSymbol)) return true;
-  return unitCount > cells.filter(hasDigit).length;
+function findUnitCells({ kind, headerRow, rowAbove, rowBelow }) {
+  if (rowBelow && isUnitsRow(rowBelow, { kind, headerCells: headerRow.cells })) return rowBelow.cells;
+  return rowAbove && hasRatingUnits(rowAbove, headerRow.cells) ? rowAbove.cells : [];
 }
 
 /** Whether the row has no letter or digit, like a line of dashes under the header. */
@@ -51,9 +73,16 @@ function isTotalsRow({ cells }) {
  * When no row names a field, a first row that is mostly numbers is data.
  */
 function findFirstRow(rows, scoreHeaderRow) {
+  /** A row that names fields only by their units, each below a label, is the row of units of those labels. */
+  function scoreRow({ cells }, rowIndex) {
+    const isBelowLabel = (index) => /\p{L}/u.test(rows[rowIndex - 1]?.cells[index] ?? '');
+    const hasLabelledUnits = cells.every((cell, index) => !isUnitOnly(cell) || isBelowLabel(index));
+    return hasLabelledUnits && scoreHeaderRow(omitUnits(cells)) === 0 ? 0 : scoreHeaderRow(cells);
+  }
+
   const candidates = rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map((row) => ({ row, score: scoreHeaderRow(row.cells), width: row.cells.filter(isFilled).length }));
+    .map((row, rowIndex) => ({ row, score: scoreRow(row, rowIndex), width: row.cells.filter(isFilled).length }));
   const isTitle = ({ score, width }, index) =>
     score < 2 && candidates.slice(index).some((laterCandidate) => laterCandidate.width > 2 * width);
 
@@ -76,18 +105,42 @@ function indexColumns({ headerCells, unitCells, columnCount }) {
   return columnIndexesByHeader;
 }
 
+/** The rows of a second table would be skipped, or read with the wrong columns and units. */
+function assertSingleTable(rows, { headerRow, unitCells, scoreHeaderRow }) {
+  // Only the header of the identifying field scores above 1 by itself.
+  const identifierKeys = new Set(headerRow.cells.filter((cell) => scoreHeaderRow([cell]) > 1).map(getCellKey));
+
+  function isOtherHeader(row) {
+    const isHeader = row.cells.some((cell) => identifierKeys.has(getCellKey(cell))) && scoreHeaderRow(row.cells) >= 2;
+    return isHeader && !isRepetitionOf(row, headerRow.cells);
+  }
+
+  function isOtherUnitsRow(row, index) {
+    const isBelowHeader = index > 0 && isRepetitionOf(rows[index - 1], headerRow.cells);
+    return isBelowHeader && hasRatingUnits(row, headerRow.cells) && !isRepetitionOf(row, unitCells);
+  }
+
+  const otherRow = rows.find(isOtherHeader) ?? rows.find(isOtherUnitsRow);
+  if (!otherRow) return;
+  const cause = `Row ${otherRow.rowNumber} has other headers or units than row ${headerRow.rowNumber}`;
+  throw new ApiError('UNREADABLE_SPREADSHEET', { message: `${cause}. Import each table from its own sheet or file.` });
+}
+
 /** Returns `{ firstRowNumber, columnIndexesByHeader, dataRows }`. */
-export function findTable(rows, { kind, scoreHeaderRow }) {
+export function findTable(sheetRows, { kind, scoreHeaderRow }) {
+  const rows = sheetRows.filter((row) => !isSeparatorRow(row));
   if (rows.length === 0) return { firstRowNumber: 1, columnIndexesByHeader: new Map(), dataRows: [] };
 
   const { row: firstRow, isHeader } = findFirstRow(rows, scoreHeaderRow);
-  const remainingRows = rows.slice(rows.indexOf(firstRow));
-  const headerRow = isHeader ? remainingRows.shift() : { cells: [] };
-  const hasUnitsRow = remainingRows.length > 0 && isUnitsRow(remainingRows[0], { kind, headerCells: headerRow.cells });
-  const unitCells = hasUnitsRow ? remainingRows.shift().cells : [];
+  const firstIndex = rows.indexOf(firstRow);
+  const headerRow = isHeader ? firstRow : { cells: [] };
+  const bodyRows = rows.slice(isHeader ? firstIndex + 1 : firstIndex);
+  const unitCells = findUnitCells({ kind, headerRow, rowAbove: rows[firstIndex - 1], rowBelow: bodyRows[0] });
+  assertSingleTable(rows, { headerRow, unitCells, scoreHeaderRow });
 
-  const isRepeatedHeader = ({ cells }) => isDeepStrictEqual(cells, headerRow.cells);
-  const dataRows = remainingRows.filter((row) => !isSeparatorRow(row) && !isRepeatedHeader(row) && !isTotalsRow(row));
+  const dataRows = bodyRows.filter(
+    (row) => !isRepetitionOf(row, headerRow.cells) && !isRepetitionOf(row, unitCells) && !isTotalsRow(row),
+  );
   if (dataRows.length > MAX_IMPORT_ROW_COUNT) throw new ApiError('TOO_MANY_ROWS');
 
   // In a CSV file, a cell beyond the header's last field is a stray delimiter, not a column.
