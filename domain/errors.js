@@ -66,6 +66,7 @@ export const ERROR_CATALOGUE = {
   TOO_MANY_ROWS: [413, 'The spreadsheet has more than 50,000 rows. Split it and import each part.'],
   IMAGE_TOO_LARGE: [413, 'The image is larger than 120 megapixels'],
   UNSUPPORTED_FILE_TYPE: [415, "This kind of file isn't accepted"],
+  INCOMPLETE_PDF: [415, 'The PDF is incomplete. Download or export it again, then upload the new copy.'],
   UNREADABLE_IMAGE: [415, "The image is damaged and can't be read"],
 
   SIGN_IN_LOCKED: [429, 'Too many wrong codes. Try again in 15 minutes.'],

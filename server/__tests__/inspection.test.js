@@ -70,6 +70,41 @@ describe('type', () => {
   });
 });
 
+describe('PDF completeness', () => {
+  const REVISION = '1 0 obj\n<< /Type /Catalog >>\nendobj\ntrailer\n<< /Root 1 0 R >>\nstartxref\n9\n%%EOF';
+  const PDF = `%PDF-1.7\n${REVISION}`;
+  const LINEARIZED_START = '%PDF-1.7\n2 0 obj\n<</Linearized 1/L 200>>\nendobj\nstartxref\n0\n%%EOF';
+  const LINEARIZED_PDF = LINEARIZED_START.padEnd(200 - REVISION.length) + REVISION;
+
+  const inspectText = (text) => inspectDocument({ name: 'certificate.pdf', bytes: Buffer.from(text, 'latin1') });
+
+  test.each([
+    ['an incremental update', `${PDF}\r${REVISION}\r`],
+    ['linearization', LINEARIZED_PDF],
+    ['linearization and an incremental update', `${LINEARIZED_PDF}\n${REVISION}`],
+    ['100,000 bytes of padding', PDF + '\0'.repeat(100_000)],
+    ['HTML that a web server appended', `${PDF}\n<p>1 object found</p>`],
+  ])('accepts a PDF with %s', async (_description, text) => {
+    expect((await inspectText(text)).contentType).toBe('application/pdf');
+  });
+
+  test.each([
+    ['a PDF', PDF],
+    ['a linearized PDF', LINEARIZED_PDF],
+  ])('refuses %s that is truncated at any byte after its signature', async (_description, text) => {
+    for (let sizeBytes = '%PDF-'.length; sizeBytes < text.length; sizeBytes += 1) {
+      await expect(inspectText(text.slice(0, sizeBytes))).rejects.toMatchObject({
+        status: 415,
+        code: 'INCOMPLETE_PDF',
+      });
+    }
+  });
+
+  test('refuses a PDF that is truncated inside an incremental update', async () => {
+    await expect(inspectText(`${PDF}\n${REVISION.slice(0, 20)}`)).rejects.toMatchObject({ code: 'INCOMPLETE_PDF' });
+  });
+});
+
 test.each([
   ['Prüfbericht 证书.PDF', 'Prüfbericht 证书.PDF'],
   ['report', 'report.pdf'],

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { ApiError } from '@cellhaul/domain';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
+import { isPdfComplete } from './pdfCompleteness.js';
 
 const MAX_IMAGE_PIXELS = 120_000_000;
 const THUMBNAIL_EDGE_PIXELS = 400;
@@ -58,6 +59,7 @@ function normalizeFileName(name, contentType) {
 async function inspectFile({ name, bytes }, contentTypes, message) {
   const contentType = (await fileTypeFromBuffer(bytes))?.mime;
   if (!contentTypes.includes(contentType)) throw new ApiError('UNSUPPORTED_FILE_TYPE', { message });
+  if (contentType === 'application/pdf' && !isPdfComplete(bytes)) throw new ApiError('INCOMPLETE_PDF');
 
   const [content, thumbnail] = await Promise.all([
     describeContent(bytes, contentType),
