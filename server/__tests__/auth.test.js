@@ -205,6 +205,20 @@ describe('sessions', () => {
     expect((await client.get('/me')).status).toBe(200);
   });
 
+  test("deletes another user's expired session, and no valid one, at a sign-in", async () => {
+    const [user, expiredUser, validUser] = [await createUser(), await createUser(), await createUser()];
+    await backdateSessions(expiredUser, '30 days');
+    await backdateSessions(validUser, '29 days 22 hours');
+
+    await verifyCode(user, await requestCode(user));
+
+    const rows = await queryRows('SELECT user_id FROM sessions WHERE user_id IN ($1, $2)', [
+      expiredUser.id,
+      validUser.id,
+    ]);
+    expect(rows).toEqual([{ user_id: validUser.id }]);
+  });
+
   test('ends only the session that signs out', async () => {
     const client = await server.createClient('engineer');
     const { body } = await verifyCode(client.user, await requestCode(client.user));

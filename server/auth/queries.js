@@ -2,6 +2,8 @@
 import sql from 'sql-template-tag';
 import { USER_COLUMNS } from '../users/queries.js';
 
+const IS_SESSION_EXPIRED = sql`sessions.last_used_at <= now() - interval '30 days'`;
+
 /** Returns the user's sign-in state, creating it if needed. Its row stays locked, which serializes concurrent guesses. */
 export function lockSignInState(transaction, userId) {
   return transaction.queryRow(sql`
@@ -46,7 +48,7 @@ async function queryValidSessions(database, condition) {
            ${USER_COLUMNS}
     FROM sessions
     JOIN users ON users.id = sessions.user_id
-    WHERE ${condition} AND users.active AND sessions.last_used_at > now() - interval '30 days'`);
+    WHERE ${condition} AND users.active AND NOT ${IS_SESSION_EXPIRED}`);
   return rows.map(({ sessionId, isLastUseStale, ...user }) => ({ sessionId, isLastUseStale, user }));
 }
 
@@ -70,4 +72,8 @@ export async function deleteSession(transaction, sessionId) {
 
 export async function deleteUserSessions(transaction, userId) {
   await transaction.queryRows(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
+}
+
+export async function deleteExpiredSessions(database) {
+  await database.queryRows(sql`DELETE FROM sessions WHERE ${IS_SESSION_EXPIRED}`);
 }

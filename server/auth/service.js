@@ -3,6 +3,7 @@ import { ApiError } from '@cellhaul/domain';
 import { createSignInMessage } from '../mail/messages.js';
 import { findActiveUserByEmail } from '../users/queries.js';
 import {
+  deleteExpiredSessions,
   deleteSignInState,
   incrementFailureCount,
   lockSignInState,
@@ -58,6 +59,8 @@ export async function verifySignInCode(database, { email, code }, { rateLimiter,
   const user = await findActiveUserByEmail(database, email);
   if (!user) throw new ApiError('INVALID_CODE');
 
+  // Only a sign-in adds a session, so this bounds the table without a timer.
+  await deleteExpiredSessions(database);
   const userId = user.id;
   const token = await database.runInTransaction((transaction) => redeemSignInCode(transaction, { userId, code }));
   if (!token) throw new ApiError('INVALID_CODE');
