@@ -1,10 +1,11 @@
 // Creates the events that a service adds to its transaction. An event is `{ name, payload, rooms }`.
-import { getReaderRooms, getSessionRoom, getUserRoom } from './rooms.js';
+import { EVERY_ROOM, getReaderRooms, getSessionRoom, getUserRoom } from './rooms.js';
 
 export function createUnitEvent(name, unit, payload) {
   return { name, payload: { unitId: unit.id, ...payload }, rooms: getReaderRooms([unit]) };
 }
 
+/** For a change to many units, or to the sites, users and day limits that lists and unit details show. */
 export function createUnitListEvent(rooms) {
   return { name: 'units:update', payload: {}, rooms };
 }
@@ -20,9 +21,8 @@ export function createShipmentEvent(name, shipmentId, units, payload) {
   return { name, payload: { shipmentId, ...payload }, rooms: getReaderRooms(units) };
 }
 
-/** An empty list of rooms addresses every socket. */
 export function createTemplateEvent() {
-  return { name: 'template:update', payload: {}, rooms: [] };
+  return { name: 'template:update', payload: {}, rooms: EVERY_ROOM };
 }
 
 /** `changedUser` makes the publisher apply the user's role and active state to their open sockets. */

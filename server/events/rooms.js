@@ -2,6 +2,8 @@
 import { hasPermission } from '@cellhaul/domain';
 
 export const ALL_UNITS_ROOM = 'all-units';
+/** An empty list of rooms addresses every socket. */
+export const EVERY_ROOM = [];
 
 export function getUserRoom(userId) {
   return `user:${userId}`;

@@ -54,6 +54,12 @@ export async function findSite(database, { user, siteId }) {
   return row && toSite(row);
 }
 
+/** Returns one `{ assignedEngineerId }` for each engineer of the site's units. */
+export function listSiteAssignments(database, siteId) {
+  return database.queryRows(sql`
+    SELECT DISTINCT assigned_engineer_id AS "assignedEngineerId" FROM unit_counts WHERE site_id = ${siteId}`);
+}
+
 export function insertSite(transaction, { name, region, latitude, longitude }) {
   return transaction.queryRow(sql`
     INSERT INTO sites (name, region, latitude, longitude)

@@ -2,7 +2,9 @@
 import { ApiError, hasPermission, siteFieldsSchema } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
-import { findSite, insertSite, lockSite, updateSiteRow } from './queries.js';
+import { createUnitListEvent } from '../events/events.js';
+import { ALL_UNITS_ROOM, getReaderRooms } from '../events/rooms.js';
+import { findSite, insertSite, listSiteAssignments, lockSite, updateSiteRow } from './queries.js';
 
 const AUDITED_FIELDS = Object.keys(siteFieldsSchema.shape);
 
@@ -15,6 +17,7 @@ export async function getSite(database, { user, siteId }) {
 
 export async function createSite(transaction, { user, ...fields }) {
   const { id: siteId } = await insertSite(transaction, fields);
+  transaction.addEvent(createUnitListEvent([ALL_UNITS_ROOM]));
   return getSite(transaction, { user, siteId });
 }
 
@@ -26,5 +29,6 @@ export async function updateSite(transaction, { user, siteId, ...changes }) {
   const updatedSite = await getSite(transaction, { user, siteId });
   const changedValues = getChangedValues(site, updatedSite, AUDITED_FIELDS);
   await insertAuditRecords(transaction, user, [{ action: 'site.update', recordId: siteId, ...changedValues }]);
+  transaction.addEvent(createUnitListEvent(getReaderRooms(await listSiteAssignments(transaction, siteId))));
   return updatedSite;
 }

@@ -3,7 +3,8 @@ import { ApiError, canManageUser, hasPermission } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { deleteUserSessions } from '../auth/queries.js';
-import { createUserEvent } from '../events/events.js';
+import { createUnitListEvent, createUserEvent } from '../events/events.js';
+import { ALL_UNITS_ROOM } from '../events/rooms.js';
 import { createInvitationMessage } from '../mail/messages.js';
 import { findUser, hasActiveAdmin, insertUser, listUserPage, lockUserChanges, updateUserRow } from './queries.js';
 
@@ -32,6 +33,7 @@ export async function inviteUser(transaction, { user, email, name, role }, { mai
   await insertAuditRecords(transaction, user, [createInvitationAuditRecord(invitedUser)]);
   // The mail is sent before the commit: if it fails, nothing is stored and the admin can invite again.
   await mailer.sendMail(createInvitationMessage({ invitedUser, inviter: user }));
+  transaction.addEvent(createUnitListEvent([ALL_UNITS_ROOM]));
   return invitedUser;
 }
 
@@ -47,6 +49,7 @@ export async function updateUser(transaction, { user, userId, ...changes }) {
   if (!updatedUser.active) await deleteUserSessions(transaction, userId);
 
   await insertAuditRecords(transaction, user, [createAuditRecord('user.update', targetUser, updatedUser)]);
+  transaction.addEvent(createUnitListEvent([ALL_UNITS_ROOM]));
   transaction.addEvent(createUserEvent(updatedUser));
   return updatedUser;
 }
