@@ -1,5 +1,6 @@
 // Renders a handover's content as one HTML document that refers to no file or URL.
 import QRCode from 'qrcode';
+import { groupRows } from './rowGroups.js';
 import { compileView } from './viewEngine.js';
 
 const SHORT_REVISION_LENGTH = 12;
@@ -41,5 +42,5 @@ export async function renderHandoverHtml({ content, revision, issuerName }, medi
     qrCodeSvg: await renderQrCode(content.unit.serial),
     thumbnails: await readThumbnails(content, mediaStore),
   };
-  return renderView(values, { partials });
+  return renderView(values, { partials, helpers: { groupRows } });
 }

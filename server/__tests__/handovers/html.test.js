@@ -104,6 +104,18 @@ test('separates the punch list from the blocking defects', async () => {
   );
 });
 
+test("repeats a long table's column names, but not its heading", async () => {
+  const unit = await createCertifiedUnit();
+
+  const text = await getHandoverText(unit);
+
+  expect(text.match(/Readings, all stages|Measurement Limits/g)).toEqual([
+    'Readings, all stages',
+    'Measurement Limits',
+    'Measurement Limits',
+  ]);
+});
+
 test('omits a retired item that was never completed', async () => {
   const { body: item } = await managerClient.post('/checklist-template-items', {
     stage: 'Commissioning',

@@ -1,6 +1,7 @@
 /*
  * The handover's page layout. WebKit splits table rows, and repeats neither fixed elements nor table headers on each
- * page. So a row is a block, a heading shares the block of its first row, and the watermark spans the whole document.
+ * page. So a row is a block, a group of rows is a block with its own column names, a heading shares the block of its
+ * first row, and the watermark spans the whole document.
  */
 html {
   font-size: 8.75pt;
@@ -75,6 +76,7 @@ main {
 
 .number-column {
   width: 6mm;
+  white-space: nowrap;
 }
 .label-column {
   width: 27mm;
