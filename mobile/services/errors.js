@@ -22,11 +22,12 @@ export function isAccessError(error) {
   return error instanceof ApiError && [403, 404].includes(error.status);
 }
 
-export function isRequestError(error) {
-  return error instanceof ApiError || error instanceof NetworkError;
+/** A `catch` handler for a storage operation. */
+export function throwStorageError(cause) {
+  throw new StorageError({ cause });
 }
 
 /** A `catch` handler for a request whose failure needs no handling. */
 export function ignoreRequestError(error) {
-  if (!isRequestError(error)) throw error;
+  if (!(error instanceof ApiError || error instanceof NetworkError)) throw error;
 }

@@ -1,5 +1,5 @@
 // Queues photos from the camera or the library, also when Android kills the app while either is open.
-import { StorageError } from './errors.js';
+import { throwStorageError } from './errors.js';
 
 export function createPhotoCapture({ adapters, queue, userId }) {
   const { storage, imagePicker } = adapters;
@@ -19,9 +19,7 @@ export function createPhotoCapture({ adapters, queue, userId }) {
 
   /** Queues `action` once for each selected photo, and returns their number. */
   async function capturePhotos(source, action) {
-    await storage.setItem(storageKey, JSON.stringify(action)).catch((cause) => {
-      throw new StorageError({ cause });
-    });
+    await storage.setItem(storageKey, JSON.stringify(action)).catch(throwStorageError);
     try {
       return await enqueuePhotos(action, await selectPhotos(source));
     } finally {
@@ -37,5 +35,5 @@ export function createPhotoCapture({ adapters, queue, userId }) {
     await storage.removeItem(storageKey);
   }
 
-  return { selectPhotos, capturePhotos, recoverPhotos };
+  return { capturePhotos, recoverPhotos };
 }

@@ -2,13 +2,10 @@
 import { getCodeKey, unitSchema } from '@cellhaul/domain';
 import { createStore } from 'zustand';
 import { getCodeLabel } from '../utils/labelFields.js';
-import { StorageError } from './errors.js';
+import { throwStorageError } from './errors.js';
+import { createMutex, readEntries } from './storageAccess.js';
 
 const SCAN_FORMAT_VERSION = 1;
-
-function throwStorageError(cause) {
-  throw new StorageError({ cause });
-}
 
 /** Returns the scan of a `code` that matches no known unit. The model and batch codes beside a label are refused. */
 export function createUnmatchedScan(code) {
@@ -23,26 +20,21 @@ export function createScanSession({ storage, userId, sessionName }) {
   const store = createStore(() => ({ scans: [], isLoaded: false }));
   const getScans = () => store.getState().scans;
   const getKey = ({ sequence }) => keyPrefix + sequence;
-  let lastOperation = Promise.resolve();
+  const runExclusively = createMutex();
 
   async function ensureLoaded() {
     if (store.getState().isLoaded) return;
-    const keys = await storage.getAllKeys();
-    const storedEntries = await storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
-    const scans = storedEntries.map(([, value]) => JSON.parse(value));
+    const scans = (await readEntries(storage, keyPrefix)).map(([, value]) => JSON.parse(value));
     store.setState({ scans: scans.sort((first, second) => first.sequence - second.sequence), isLoaded: true });
   }
 
-  /** Runs operations one at a time, on the loaded scans. */
-  function runExclusively(operation) {
-    const result = lastOperation.then(ensureLoaded).then(operation).catch(throwStorageError);
-    lastOperation = Promise.allSettled([result]);
-    return result;
+  function runOnLoadedScans(operation) {
+    return runExclusively(() => ensureLoaded().then(operation)).catch(throwStorageError);
   }
 
   /** Resolves false, and stores nothing, when the session already has a scan with this `id`. */
   function addScan(fields) {
-    return runExclusively(async () => {
+    return runOnLoadedScans(async () => {
       if (getScans().some(({ id }) => id === fields.id)) return false;
       const scan = { formatVersion: SCAN_FORMAT_VERSION, ...fields, sequence: (getScans().at(-1)?.sequence ?? 0) + 1 };
       await storage.setItem(getKey(scan), JSON.stringify(scan));
@@ -53,12 +45,12 @@ export function createScanSession({ storage, userId, sessionName }) {
 
   function removeScans(scans) {
     const scanIds = new Set(scans.map(({ id }) => id));
-    return runExclusively(async () => {
+    return runOnLoadedScans(async () => {
       const removedScans = getScans().filter(({ id }) => scanIds.has(id));
       await storage.multiRemove(removedScans.map(getKey));
       store.setState({ scans: getScans().filter(({ id }) => !scanIds.has(id)) });
     });
   }
 
-  return { store, loadScans: () => runExclusively(ensureLoaded), addScan, removeScans };
+  return { store, loadScans: () => runOnLoadedScans(ensureLoaded), addScan, removeScans };
 }

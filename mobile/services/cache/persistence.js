@@ -1,4 +1,5 @@
 // Keeps query results in storage, one key for each query, within a budget that leaves room for the queue.
+import { createMutex, listKeys, readEntries } from '../storageAccess.js';
 import { queryKeys } from './queryKeys.js';
 import { getPermittedData } from './queryState.js';
 
@@ -27,8 +28,8 @@ export function createCachePersistence({ storage, queryClient, user }) {
   // In order of last write, so the first entries are the first to be evicted.
   const sizesByKey = new Map();
   const changedQueries = new Set();
+  const runExclusively = createMutex();
   let usedBytes = 0;
-  let lastWrite = Promise.resolve();
   let manifest = null;
 
   const getStorageKey = (queryKey) => userPrefix + JSON.stringify(queryKey);
@@ -99,20 +100,14 @@ export function createCachePersistence({ storage, queryClient, user }) {
 
   /** Resolves once every change so far has been written. */
   function flushChanges() {
-    lastWrite = lastWrite.then(writeChanges);
-    return lastWrite;
-  }
-
-  async function listCacheKeys() {
-    const keys = await storage.getAllKeys();
-    return keys.filter((key) => key.startsWith(KEY_PREFIX));
+    return runExclusively(writeChanges);
   }
 
   async function restoreQueries() {
     try {
-      const keys = await listCacheKeys();
+      const keys = await listKeys(storage, KEY_PREFIX);
       await storage.multiRemove(keys.filter((key) => !key.startsWith(userPrefix)));
-      const storedEntries = await storage.multiGet(keys.filter((key) => key.startsWith(userPrefix)));
+      const storedEntries = await readEntries(storage, userPrefix);
       const records = storedEntries.map(([key, value]) => ({ key, value, ...JSON.parse(value) }));
 
       for (const { key, value, queryKey, data, updatedAt } of records.sort((a, b) => a.updatedAt - b.updatedAt)) {
@@ -134,9 +129,8 @@ export function createCachePersistence({ storage, queryClient, user }) {
     });
   }
 
-  async function deleteCache() {
-    await lastWrite;
-    await storage.multiRemove(await listCacheKeys());
+  function deleteCache() {
+    return runExclusively(async () => storage.multiRemove(await listKeys(storage, KEY_PREFIX)));
   }
 
   const isStored = (queryKey) => sizesByKey.has(getStorageKey(queryKey));

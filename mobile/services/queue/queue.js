@@ -1,6 +1,7 @@
 // The list of pending actions. Every change is stored on the device before it appears in `store`.
 import { createStore } from 'zustand';
-import { StorageError } from '../errors.js';
+import { throwStorageError } from '../errors.js';
+import { createMutex } from '../storageAccess.js';
 
 /**
  * @typedef {object} PendingAction
@@ -20,16 +21,8 @@ import { StorageError } from '../errors.js';
 export function createQueue({ queueStorage, createUuid }) {
   const store = createStore(() => ({ actions: [], isLoaded: false, hasLoadFailed: false }));
   const getActions = () => store.getState().actions;
-  let lastOperation = Promise.resolve();
-
-  /** Runs operations one at a time, so that the stored order is the order of the calls. */
-  function runExclusively(operation) {
-    const result = lastOperation.then(operation).catch((cause) => {
-      throw new StorageError({ cause });
-    });
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  }
+  const runExclusively = createMutex();
+  const runStorageOperation = (operation) => runExclusively(operation).catch(throwStorageError);
 
   async function ensureLoaded() {
     if (store.getState().isLoaded) return;
@@ -45,7 +38,7 @@ export function createQueue({ queueStorage, createUuid }) {
   function enqueueAction(fields) {
     const id = createUuid();
     const createdAt = new Date().toISOString();
-    return runExclusively(async () => {
+    return runStorageOperation(async () => {
       await ensureLoaded();
       const sequence = (getActions().at(-1)?.sequence ?? 0) + 1;
       const action = await queueStorage.insertAction({
@@ -62,7 +55,7 @@ export function createQueue({ queueStorage, createUuid }) {
   }
 
   function updateAction(actionId, changes) {
-    return runExclusively(async () => {
+    return runStorageOperation(async () => {
       const action = getActions().find(({ id }) => id === actionId);
       if (!action) return;
       const updatedAction = { ...action, ...changes };
@@ -72,7 +65,7 @@ export function createQueue({ queueStorage, createUuid }) {
   }
 
   function removeAction(action) {
-    return runExclusively(async () => {
+    return runStorageOperation(async () => {
       await queueStorage.deleteAction(action);
       store.setState({ actions: getActions().filter(({ id }) => id !== action.id) });
     });
@@ -81,7 +74,7 @@ export function createQueue({ queueStorage, createUuid }) {
   return {
     store,
     getActions,
-    loadQueue: () => runExclusively(ensureLoaded),
+    loadQueue: () => runStorageOperation(ensureLoaded),
     enqueueAction,
     updateAction,
     removeAction,

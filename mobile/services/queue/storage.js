@@ -1,6 +1,7 @@
 // Stores one user's pending actions, one key each, and their files. docs/offline.md describes the format.
+import { readEntries } from '../storageAccess.js';
 
-export const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_FORMAT_VERSION = 1;
 
 export function createQueueStorage({ storage, files, userId }) {
   const keyPrefix = `queue:${userId}:`;
@@ -29,10 +30,7 @@ export function createQueueStorage({ storage, files, userId }) {
 
   /** Returns the actions in the order in which they were queued. On an error, nothing is changed. */
   async function loadActions() {
-    const keys = await storage.getAllKeys();
-    const storedEntries = await storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
-    // iOS lists a key without a value when the app was killed while removing it.
-    const actions = storedEntries.filter(([, value]) => value !== null).map(parseAction);
+    const actions = (await readEntries(storage, keyPrefix)).map(parseAction);
     actions.sort((first, second) => first.sequence - second.sequence);
     await deleteOrphanedFiles(actions).catch(logDeletionFailure);
     return actions;

@@ -109,3 +109,10 @@ test('does not count a failed write as stored, and stores later changes', async 
 
   expect(['first', 'second'].map((id) => cache.isStored(queryKeys.unit(id)))).toEqual([false, true]);
 });
+
+test('does not count a key without a value as stored', async () => {
+  const { adapters } = createFakeAdapters();
+  jest.spyOn(adapters.storage, 'getAllKeys').mockResolvedValue(['cache:1:user-1:manager:["unit","removed"]']);
+
+  expect((await launchCache(adapters)).isStored(queryKeys.unit('removed'))).toBe(false);
+});
