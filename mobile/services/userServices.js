@@ -16,6 +16,18 @@ import { createQueue } from './queue/queue.js';
 import { getRecordId } from './queue/scheduling.js';
 import { createQueueStorage } from './queue/storage.js';
 
+const userQueuesByAdapters = new WeakMap();
+
+/** The queue outlives the services, which a role change can replace while a photo or a bulk action is being queued. */
+function getUserQueue(adapters, userId) {
+  if (userQueuesByAdapters.get(adapters)?.userId !== userId) {
+    const queueStorage = createQueueStorage({ storage: adapters.storage, files: adapters.files, userId });
+    const queue = createQueue({ queueStorage, createUuid: adapters.crypto.createUuid });
+    userQueuesByAdapters.set(adapters, { userId, queue, queueStorage });
+  }
+  return userQueuesByAdapters.get(adapters);
+}
+
 /** `onError(error)` reports a failure of background work, and `onQueryError(error, query)` that of a query. */
 export function createUserServices({ apiUrl, adapters, session, clearSession, onError, onQueryError }) {
   const { token, user } = session;
@@ -42,8 +54,7 @@ export function createUserServices({ apiUrl, adapters, session, clearSession, on
   const cachePersistence = createCachePersistence({ storage: adapters.storage, queryClient, user });
   const refresher = createRefresher({ queryClient, user });
 
-  const queueStorage = createQueueStorage({ storage: adapters.storage, files: adapters.files, userId: user.id });
-  const queue = createQueue({ queueStorage, createUuid: adapters.crypto.createUuid });
+  const { queue, queueStorage } = getUserQueue(adapters, user.id);
   const queueProcessor = createQueueProcessor({
     queue,
     queueStorage,

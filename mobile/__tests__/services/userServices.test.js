@@ -1,7 +1,9 @@
 // Tests that the cache and the queue belong to one user, and what ending a session does to each.
 import { focusManager } from '@tanstack/react-query';
+import { createUserServices } from '../../services/userServices.js';
 import { createEntryAction, createPhotoAction } from '../support/actions.js';
 import { setAppState } from '../support/appProcess.js';
+import { createFakeAdapters } from '../support/fakeAdapters.js';
 import { server } from '../support/server.js';
 import {
   createAssignment,
@@ -87,6 +89,18 @@ test("another user neither sees nor sends a user's queued photo, which uploads w
   expect(checklistEntries).toMatchObject([{ byUserId: client.user.id, photoUrls: [expect.any(String)] }]);
 });
 
+test('a photo that is taken while a role change replaces the services reaches the new queue', async () => {
+  const { adapters } = createFakeAdapters();
+  const createRoleServices = (role) => createUserServices({ adapters, session: { user: { id: 'user-1', role } } });
+  const previousServices = createRoleServices('engineer');
+  const services = createRoleServices('manager');
+  await services.loadStoredData();
+
+  await previousServices.photoCapture.capturePhotos('camera', createPhotoAction({ id: 'unit-1' }, { id: 'item-1' }));
+
+  expect(services.queue.getActions()).toMatchObject([{ kind: 'addChecklistPhoto' }]);
+});
+
 test('a release with another cache version deletes the cache, and keeps and sends the queue', async () => {
   const { client, unit, items } = await createAssignment();
   const app = await launchServices({ client });
@@ -103,6 +117,17 @@ test('a release with another cache version deletes the cache, and keeps and send
 
   expect(await listKeys(app, 'cache:')).toEqual([]);
   expect((await server.getUnit(unit.id)).checklistEntries).toMatchObject([{ done: true }, { done: true }]);
+});
+
+test("the next user of a running app does not get the previous user's queue", async () => {
+  const { adapters } = createFakeAdapters();
+  const createServicesFor = (id) => createUserServices({ adapters, session: { user: { id, role: 'engineer' } } });
+  await createServicesFor('user-1').queue.enqueueAction(createEntryAction({ id: 'unit-1' }, { id: 'item-1' }));
+
+  const services = createServicesFor('user-2');
+  await services.loadStoredData();
+
+  expect(services.queue.getActions()).toEqual([]);
 });
 
 test('a unit that the server refused does not reappear when a later refetch loses the connection', async () => {
