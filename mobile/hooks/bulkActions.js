@@ -1,4 +1,5 @@
 // The selection of units for a bulk action, and the actions themselves.
+import { MAX_OFFLINE_BATCH_SIZE } from '@cellhaul/domain';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useAdapters } from '../contexts/AppContext.js';
@@ -6,11 +7,9 @@ import { useServices } from '../contexts/UserContext.js';
 import { queryKeys } from '../services/cache/queryKeys.js';
 import { listRows } from '../services/cache/queryState.js';
 import { queueAdvances, queueTicks, sendOrQueue } from '../services/queuedBulkActions.js';
-import { selectNewestCopies } from '../utils/listFilters.js';
-import { useScreenQuery, useWrite } from './queries.js';
+import { useIdempotentRequest, useScreenQuery, useWrite } from './queries.js';
 import { usePendingActionsAppliedToList } from './queue.js';
 
-const SELECTION_RESOURCE = 'unitSelection';
 // A selection ends with its screen, so it takes no space in the phone's storage.
 const SELECTION_OPTIONS = { meta: { isVisible: true, isTransient: true } };
 
@@ -41,36 +40,42 @@ export function useSelectionOpener() {
   const { crypto } = useAdapters();
   return function openSelection(units, navigate = router.navigate) {
     const selectionId = crypto.createUuid();
-    queryClient.setQueryDefaults([SELECTION_RESOURCE], SELECTION_OPTIONS);
-    queryClient.setQueryData([SELECTION_RESOURCE, selectionId], createSelection(units), { updatedAt: 0 });
+    queryClient.setQueryDefaults(queryKeys.allUnitSelections, SELECTION_OPTIONS);
+    queryClient.setQueryData(queryKeys.unitSelection(selectionId), createSelection(units), { updatedAt: 0 });
     navigate({ pathname: '/units/selection', params: { selectionId } });
   };
 }
 
+/** Omits the units that are archived or outside the user's scope. */
+async function fetchUnitsById(api, unitIds) {
+  const requests = [];
+  for (let index = 0; index < unitIds.length; index += MAX_OFFLINE_BATCH_SIZE) {
+    requests.push(api.get('/offline/units', { unitIds: unitIds.slice(index, index + MAX_OFFLINE_BATCH_SIZE).join() }));
+  }
+  return (await Promise.all(requests)).flatMap(({ items }) => items);
+}
+
 /** The selected units are refetched like any list. A unit leaves the selection when it is archived or reassigned. */
 export function useSelectedUnits(selectionId) {
-  const { queryClient } = useServices();
+  const { api, queryClient } = useServices();
   const resolveCodes = useCodeResolver();
-  const queryKey = [SELECTION_RESOURCE, selectionId];
-
-  function getLatestSerial(unit) {
-    const detail = queryClient.getQueryData(queryKeys.unit(unit.id));
-    return selectNewestCopies([detail ?? unit, unit])[0].serial;
-  }
+  const queryKey = queryKeys.unitSelection(selectionId);
 
   async function refetchSelection() {
     const selectedUnits = listRows(queryClient.getQueryData(queryKey));
     if (selectedUnits.length === 0) return createSelection([]);
 
-    const { units } = await resolveCodes(selectedUnits.map(getLatestSerial));
-    // The serial of an archived unit can have been given to another unit.
-    const selectedIds = new Set(selectedUnits.map(({ id }) => id));
-    return createSelection(units.filter(({ id }) => selectedIds.has(id)));
+    const { units } = await resolveCodes(selectedUnits.map(({ serial }) => serial));
+    const unitsById = new Map(units.map((unit) => [unit.id, unit]));
+    // A serial can have been corrected, or given to another unit.
+    const missingIds = listIds(selectedUnits).filter((id) => !unitsById.has(id));
+    for (const unit of await fetchUnitsById(api, missingIds)) unitsById.set(unit.id, unit);
+    return createSelection(selectedUnits.flatMap(({ id }) => unitsById.get(id) ?? []));
   }
 
   const query = useScreenQuery({ ...SELECTION_OPTIONS, queryKey, queryFn: refetchSelection, select: listRows });
   useEffect(() => {
-    return () => queryClient.removeQueries({ queryKey: [SELECTION_RESOURCE, selectionId] });
+    return () => queryClient.removeQueries({ queryKey: queryKeys.unitSelection(selectionId) });
   }, [queryClient, selectionId]);
   return { ...query, data: usePendingActionsAppliedToList(query.data, queryKeys.unit) };
 }
@@ -87,6 +92,7 @@ function mapFieldByUnitId(units, fieldName) {
 export function useBulkMutations() {
   const services = useServices();
   const sendWrite = useWrite();
+  const sendIdempotently = useIdempotentRequest();
 
   async function sendAction(name, units, fields) {
     const result = await sendWrite('post', `/bulk-actions/${name}`, { ...fields, unitIds: listIds(units) });
@@ -116,7 +122,9 @@ export function useBulkMutations() {
 
   function attachDocument(units, { type, file, onProgress }) {
     const data = { type, unitIds: JSON.stringify(listIds(units)) };
-    return services.api.uploadFile({ url: '/bulk-actions/attach-document', data, file, onProgress });
+    return sendIdempotently([data, file.name, file.sizeBytes], (headers) =>
+      services.api.uploadFile({ url: '/bulk-actions/attach-document', data, file, headers, onProgress }),
+    );
   }
 
   return {

@@ -22,6 +22,7 @@ const recordIdSchema = createIdSchema('record').catch(NIL_UUID);
  * @property {*} data Undefined until it is loaded.
  * @property {Error | null} error
  * @property {number} updatedAt 0 until it is loaded.
+ * @property {boolean} [isPlaceholder] True while a list still has the rows of its previous filters.
  * @property {Function} [loadNextPage] Present while a list has more pages.
  */
 
@@ -97,7 +98,11 @@ export function useListQuery({ url, filters = {}, filterOffline }) {
   if (!isOnline && filterOffline) return readOfflineList(queryClient, url, filterOffline);
 
   const loadNextPage = () => !result.isFetchingNextPage && result.fetchNextPage();
-  return { ...toScreenQuery(result), loadNextPage: result.hasNextPage && isOnline ? loadNextPage : undefined };
+  return {
+    ...toScreenQuery(result),
+    isPlaceholder: result.isPlaceholderData,
+    loadNextPage: result.hasNextPage && isOnline ? loadNextPage : undefined,
+  };
 }
 
 /** For a query whose key starts with 'file'. Its result is neither stored nor refetched. */
@@ -114,20 +119,31 @@ export function useFileQuery({ key, loadFile }) {
   return { data: result.data, error: result.error, reload: result.refetch };
 }
 
-/** Returns `sendWrite(method, url, data)` for writes that need a connection. It resolves once the screen is current. */
-export function useWrite() {
-  const { api, refresher, connection } = useServices();
+/**
+ * Returns `sendIdempotently(inputs, sendRequest)`, which calls `sendRequest(headers)`. A write that timed out may have
+ * been applied, so the user's repetition of it, with the same `inputs`, has the same Idempotency-Key.
+ */
+export function useIdempotentRequest() {
   const { crypto } = useAdapters();
   const unconfirmedWrite = useRef(null);
 
-  return async function sendWrite(method, url, data, change = {}) {
-    // A write that timed out may have been applied, so the user's repetition of it has the same Idempotency-Key.
-    const request = JSON.stringify([method, url, data]);
+  return async function sendIdempotently(inputs, sendRequest) {
+    const request = JSON.stringify(inputs);
     if (unconfirmedWrite.current?.request !== request) unconfirmedWrite.current = { request, key: crypto.createUuid() };
-    const headers = { 'Idempotency-Key': unconfirmedWrite.current.key };
-    const result = await api.sendRequest({ method, url, data, headers });
+    const result = await sendRequest({ 'Idempotency-Key': unconfirmedWrite.current.key });
     unconfirmedWrite.current = null;
+    return result;
+  };
+}
 
+/** Returns `sendWrite(method, url, data)` for writes that need a connection. It resolves once the screen is current. */
+export function useWrite() {
+  const { api, refresher, connection } = useServices();
+  const sendIdempotently = useIdempotentRequest();
+
+  return async function sendWrite(method, url, data, change = {}) {
+    const request = { method, url, data };
+    const result = await sendIdempotently(request, (headers) => api.sendRequest({ ...request, headers }));
     if (connection.isOnline()) await refresher.refreshQueries(change);
     return result;
   };

@@ -50,6 +50,15 @@ async function tickDispatchItems(unitCount) {
   await waitUntilAbsent(/delivery slot/);
 }
 
+async function repeatAfterLostResponse({ proxy, goOnline }, buttonName) {
+  proxy.setFault('dropResponse');
+  await pressButton(buttonName);
+  await findText(/No connection/);
+  await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
+  goOnline();
+  await pressButton(buttonName);
+}
+
 describe('selecting', () => {
   test('adds "Select all" to the units that were selected under another search', async () => {
     const units = await createUnits(['Packed', 'Packed', 'Packed']);
@@ -62,6 +71,19 @@ describe('selecting', () => {
     await pressButton('Select all');
 
     expect(await findText('Continue with 2')).toBeVisible();
+  });
+
+  test('applies "Select all" to the new search while the previous rows are still shown', async () => {
+    const units = await createUnits(['Packed', 'Packed']);
+    const { proxy } = await openUnitMenu(units);
+    await pressButton('Select units');
+    proxy.holdResponses(({ query }) => query.search && !query.limit);
+    await enterText(/^Search/, units[1].serial);
+    await waitFor(() => expect(proxy.requests.some(({ query }) => query.search)).toBe(true));
+
+    await pressButton('Select all');
+
+    expect(await findText('Continue with 1')).toBeVisible();
   });
 
   test("leaves the selection mode on Android's back button", async () => {
@@ -90,17 +112,17 @@ describe('selecting', () => {
     await findText('2 units selected');
   });
 
-  test('does not take in a new unit that has the serial of a selected, archived one', async () => {
+  test('follows a unit whose serial is corrected, not the new unit that takes the serial', async () => {
     const units = await createUnits(['Packed', 'Packed']);
     const { goOffline, goOnline } = await selectUnits(units);
 
     goOffline();
-    await server.archiveUnit(units[0]);
+    await server.managerClient.patch(`/units/${units[0].id}`, { serial: 'CORRECTED-1' });
     await server.createUnit({ serial: units[0].serial });
     goOnline();
 
-    await findText('1 unit selected');
-    expect(screen.queryByText(units[0].serial)).toBeNull();
+    await findText('CORRECTED-1');
+    expect(screen.getByText('2 units selected')).toBeVisible();
   });
 
   test('offers an engineer only the actions of that role', async () => {
@@ -139,16 +161,11 @@ describe('stages', () => {
 
   test('steps units back once when the response is lost and the user repeats the step', async () => {
     const units = await createUnits(['Dispatched', 'Dispatched']);
-    const { proxy, goOnline } = await selectUnits(units);
+    const app = await selectUnits(units);
     await pressButton('Step back');
     await enterText('Reason', 'Dispatched by mistake');
-    proxy.setFault('dropResponse');
-    await pressButton('Step back');
-    await findText(/No connection/);
-    await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
 
-    goOnline();
-    await pressButton('Step back');
+    await repeatAfterLostResponse(app, 'Step back');
 
     await findText('Done for 2 units');
     expect(await getStages(units)).toEqual(['WarehouseStored', 'WarehouseStored']);
@@ -263,11 +280,12 @@ describe('other actions', () => {
     expect(await getUnits(units)).toMatchObject(Array(2).fill({ assignedEngineerId: secondEngineer.id }));
   });
 
-  test('attaches one certificate to all units', async () => {
+  test('attaches one certificate to all units, also when the response is lost and the user repeats it', async () => {
     const units = await createUnits(['Packed', 'Packed']);
-    await selectUnits(units);
+    const app = await selectUnits(units);
+    await pressButton('Attach document');
 
-    for (const name of ['Attach document', 'Choose file']) await pressButton(name);
+    await repeatAfterLostResponse(app, 'Choose file');
 
     await findText('Done for 2 units');
     const [firstUnit, secondUnit] = await getUnits(units);

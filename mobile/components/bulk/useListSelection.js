@@ -28,7 +28,8 @@ export function useListSelection({ query, filters }) {
   }
 
   const selectingAll = useTask(async () => {
-    const listedUnits = query.loadNextPage ? await fetchAllUnits(filters, MAX_UNITS_PER_REQUEST + 1) : query.data;
+    const isListComplete = !query.loadNextPage && !query.isPlaceholder;
+    const listedUnits = isListComplete ? query.data : await fetchAllUnits(filters, MAX_UNITS_PER_REQUEST + 1);
     const units = [...new Map([...selectedUnits, ...listedUnits].map((unit) => [unit.id, unit])).values()];
     if (units.length > MAX_UNITS_PER_REQUEST) return showWarning(selectionText.tooManyUnits(MAX_UNITS_PER_REQUEST));
     // The user can have stopped selecting meanwhile.

@@ -28,6 +28,8 @@ function removeUnassignedUnits(queryClient, manifest) {
   const assignedIds = new Set(manifest.units.map(({ id }) => id));
   function hasUnassignedUnit({ queryKey: [resource, unitId], state }) {
     if (resource === 'unit') return !assignedIds.has(unitId);
+    // A selection cannot be fetched again once it is removed. Its refetch drops the unit.
+    if (resource === 'unitSelection') return false;
     return listRows(state.data).some(({ id, serial }) => serial && !assignedIds.has(id));
   }
   queryClient.removeQueries({ type: 'inactive', predicate: hasUnassignedUnit });

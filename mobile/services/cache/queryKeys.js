@@ -6,6 +6,8 @@ export const queryKeys = {
   templateItems: ['templateItems'],
   allUnits: ['unit'],
   allShipments: ['shipment'],
+  allUnitSelections: ['unitSelection'],
   unit: (unitId) => ['unit', unitId],
   shipment: (shipmentId) => ['shipment', shipmentId],
+  unitSelection: (selectionId) => ['unitSelection', selectionId],
 };

@@ -77,6 +77,17 @@ test('removes a unit that an engineer has lost from the stored details, lists an
   expect(listCachedIds(app)).toEqual([]);
 });
 
+test('keeps a covered bulk selection when an engineer loses one of its units', async () => {
+  const { client, unit } = await createAssignment();
+  const app = await launchServices({ client });
+  const queryKey = queryKeys.unitSelection('selection-1');
+  app.queryClient.setQueryData(queryKey, { pages: [{ items: [unit, await server.createUnit()] }], pageParams: [null] });
+
+  await downloadRecords(app);
+
+  expect(app.queryClient.getQueryData(queryKey)).toBeDefined();
+});
+
 test('a slow download does not overwrite a change that was confirmed meanwhile', async () => {
   const { client, unit, items } = await createAssignment();
   const app = await launchServices({ client });
