@@ -1,6 +1,7 @@
 // Mutations for checklist entries and their photos. Each goes through the queue.
 import { useMemo } from 'react';
 import { useServices } from '../contexts/UserContext.js';
+import { createChecklistAction } from '../services/queue/actions.js';
 import { getPhotoId } from './photos.js';
 
 /** The returned object is stable, so that a tick does not re-render the other rows. */
@@ -9,7 +10,7 @@ export function useChecklistMutations({ unitId, serial }) {
 
   return useMemo(() => {
     function createAction(kind, templateItem, fields) {
-      return { kind, subject: serial, templateItem, payload: { unitId, itemId: templateItem.id, ...fields } };
+      return createChecklistAction(kind, { id: unitId, serial }, templateItem, fields);
     }
 
     function removePhoto(templateItem, photoUrl) {

@@ -1,11 +1,12 @@
 // Mutations for defects. Reporting, photos and resolving go through the queue.
 import { useServices } from '../contexts/UserContext.js';
+import { createUnitAction } from '../services/queue/actions.js';
 import { useWrite } from './queries.js';
 
 export function useDefectMutations(unit) {
   const sendWrite = useWrite();
   const { queue, photoCapture } = useServices();
-  const createAction = (kind, fields) => ({ kind, subject: unit.serial, payload: { ...fields, unitId: unit.id } });
+  const createAction = (kind, fields) => createUnitAction(kind, unit, fields);
 
   return {
     reportDefect: (fields) => queue.enqueueAction(createAction('reportDefect', fields)),

@@ -2,6 +2,7 @@
 import { ApiError, MAX_FILE_SIZE_BYTES } from '@cellhaul/domain';
 import { useAdapters } from '../contexts/AppContext.js';
 import { useServices } from '../contexts/UserContext.js';
+import { createUnitAction } from '../services/queue/actions.js';
 import { useFileQuery, useWrite } from './queries.js';
 
 export const PDF_TYPE = 'application/pdf';
@@ -33,11 +34,7 @@ export function useDocumentMutations() {
 
   /** `source` is 'file' or 'camera'. Resolves false when the user cancels. */
   async function uploadDocument(unit, { source, type, replacesDocumentId }) {
-    const action = {
-      kind: 'uploadDocument',
-      subject: unit.serial,
-      payload: { unitId: unit.id, type, replacesDocumentId },
-    };
+    const action = createUnitAction('uploadDocument', unit, { type, replacesDocumentId });
     if (source === 'camera') return (await photoCapture.capturePhotos(source, action)) > 0;
 
     const file = await documentPicker.pickFile({ kind: 'document' });

@@ -21,7 +21,7 @@ function createForeignResponseError(status) {
   return GATEWAY_STATUSES.includes(status) ? new ApiError('INTERNAL_ERROR', { status }) : new NetworkError();
 }
 
-/** Returns a signal that aborts when `timeoutMs` pass without a call to `restart`. */
+/** Returns a signal that aborts when `timeoutMs` pass without a call to `restartTimer`. */
 function createIdleTimeout(timeoutMs) {
   const controller = new AbortController();
   let timer;
@@ -36,7 +36,7 @@ function createIdleTimeout(timeoutMs) {
     clearTimeout(timer);
   }
   restartTimer();
-  return { signal: controller.signal, restart: restartTimer, clear: clearTimer };
+  return { signal: controller.signal, restartTimer, clearTimer };
 }
 
 /** `trackRequest` is that of the connection service. */
@@ -62,12 +62,15 @@ export function createApiClient({ apiUrl, adapters, token, onUnauthorized, track
     const timeout = createIdleTimeout(idleTimeoutMs);
     const reportOutcome = trackRequest?.();
     function handleUploadProgress({ progress = 0 }) {
-      timeout.restart();
+      timeout.restartTimer();
       onProgress(progress);
     }
 
     try {
-      const listeners = { onUploadProgress: onProgress && handleUploadProgress, onDownloadProgress: timeout.restart };
+      const listeners = {
+        onUploadProgress: onProgress && handleUploadProgress,
+        onDownloadProgress: timeout.restartTimer,
+      };
       const response = await http.request({ ...config, ...listeners, signal: timeout.signal });
       if (!isApiResponse(response)) throw createForeignResponseError(response.status);
       reportOutcome?.(true);
@@ -77,7 +80,7 @@ export function createApiClient({ apiUrl, adapters, token, onUnauthorized, track
       if (error instanceof NetworkError) reportOutcome?.(false);
       throw error;
     } finally {
-      timeout.clear();
+      timeout.clearTimer();
     }
   }
 

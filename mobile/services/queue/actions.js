@@ -1,9 +1,13 @@
-// Builds the pending actions that both a single unit's screens and the bulk actions queue.
+// Builds the pending actions of a unit, as arguments of `queue.enqueueAction`.
 
-export function createAdvanceAction({ id, serial, stage, revertCount }, note) {
-  return { kind: 'advanceUnit', subject: serial, payload: { unitId: id, fromStage: stage, revertCount, note } };
+export function createUnitAction(kind, { id, serial }, fields) {
+  return { kind, subject: serial, payload: { unitId: id, ...fields } };
 }
 
-export function createChecklistAction(kind, { id, serial }, templateItem, fields) {
-  return { kind, subject: serial, templateItem, payload: { unitId: id, itemId: templateItem.id, ...fields } };
+export function createAdvanceAction(unit, note) {
+  return createUnitAction('advanceUnit', unit, { fromStage: unit.stage, revertCount: unit.revertCount, note });
+}
+
+export function createChecklistAction(kind, unit, templateItem, fields) {
+  return { ...createUnitAction(kind, unit, { itemId: templateItem.id, ...fields }), templateItem };
 }
