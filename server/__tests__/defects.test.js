@@ -97,6 +97,19 @@ describe('status changes', () => {
     expect((await reopenDefect(defect)).body).toEqual(defect);
   });
 
+  test.each([
+    [409, 6],
+    [200, 4],
+  ])('returns %d for a resolution that was made %d minutes before a reopening', async (expectedStatus, minuteCount) => {
+    const defect = await createDefect(await seedAssignedUnit());
+    await closeDefect(defect);
+    await reopenDefect(defect);
+
+    const response = await resolveDefect(defect, { at: new Date(Date.now() - minuteCount * 60_000) });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
   test('returns 403 to an engineer for the defect of an unassigned unit', async () => {
     expectApiError(await resolveDefect(await createDefect(await seedUnit())), 403, 'UNIT_NOT_ASSIGNED');
   });

@@ -1,12 +1,6 @@
 // Keeps work that was done before a checklist reset, and synced after it, out of the reset checklist.
+import { isDoneBefore } from '../workTime.js';
 import { listChecklistResets, listSupersededEntries } from './queries.js';
-
-// `at` comes from a phone's clock, and the time of a reset from the server's.
-const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
-
-function isDoneBefore({ at }, timeMs) {
-  return Date.parse(at) < timeMs - CLOCK_TOLERANCE_MS;
-}
 
 /**
  * Returns `changes`, each `{ unit, templateItem, entry, update }`. One whose `update.at` precedes a reset of its stage

@@ -20,6 +20,15 @@ export function findDefect(database, defectId) {
   return database.queryRow(selectDefects(sql`defects.id = ${defectId}`));
 }
 
+/** Returns `{ recordedAt }` for the last time that `defect` was reopened, or undefined. */
+export function findLastReopening(database, { id, unitId }) {
+  return database.queryRow(sql`
+    SELECT recorded_at AS "recordedAt" FROM audit_records
+    WHERE unit_id = ${unitId} AND record_id = ${id} AND action = 'defect.update' AND new_values ->> 'status' = 'Open'
+    ORDER BY recorded_at DESC
+    LIMIT 1`);
+}
+
 export function insertDefect(transaction, { id, unitId, itemId, description, isBlocking, reportedBy, at }) {
   return transaction.queryRow(sql`
     INSERT INTO defects (id, unit_id, item_id, description, is_blocking, reported_by, reported_at)

@@ -4,7 +4,8 @@ import { ApiError, canChangeDefectStatus } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { lockWritableUnit, markUnitsUpdated } from '../units/access.js';
-import { findDefect, insertDefect, updateDefectRow } from './queries.js';
+import { isDoneBefore } from '../workTime.js';
+import { findDefect, findLastReopening, insertDefect, updateDefectRow } from './queries.js';
 
 const AUDITED_FIELDS = ['isBlocking', 'status', 'resolutionNote'];
 
@@ -31,8 +32,8 @@ export async function reportDefect(transaction, { user, id = randomUUID(), unitI
   return newDefect;
 }
 
-async function changeDefectStatus(transaction, { user, defectId }, changes) {
-  const { unit, defect: oldDefect } = await lockDefect(transaction, { user, defectId });
+/** `unit` and `defect` are the result of `lockDefect`. */
+async function changeDefectStatus(transaction, { user, unit, defect: oldDefect }, changes) {
   if (!canChangeDefectStatus(oldDefect, changes.status)) throw new ApiError('DEFECT_STATUS_CONFLICT');
 
   const newDefect = await updateDefectRow(transaction, { ...oldDefect, ...changes });
@@ -40,18 +41,27 @@ async function changeDefectStatus(transaction, { user, defectId }, changes) {
   return newDefect;
 }
 
-export function resolveDefect(transaction, { user, defectId, note, at }) {
+export async function resolveDefect(transaction, { user, defectId, note, at }) {
+  const { unit, defect } = await lockDefect(transaction, { user, defectId });
+  const reopening = await findLastReopening(transaction, defect);
+  if (reopening && isDoneBefore({ at }, reopening.recordedAt.getTime())) {
+    throw new ApiError('DEFECT_STATUS_CONFLICT', {
+      message: 'A manager has reopened this defect since you resolved it',
+    });
+  }
   const changes = { status: 'Resolved', resolutionNote: note, resolvedBy: user.id, resolvedAt: at };
-  return changeDefectStatus(transaction, { user, defectId }, changes);
+  return changeDefectStatus(transaction, { user, unit, defect }, changes);
 }
 
-export function closeDefect(transaction, { user, defectId }) {
+export async function closeDefect(transaction, { user, defectId }) {
+  const { unit, defect } = await lockDefect(transaction, { user, defectId });
   const changes = { status: 'Closed', closedBy: user.id, closedAt: new Date() };
-  return changeDefectStatus(transaction, { user, defectId }, changes);
+  return changeDefectStatus(transaction, { user, unit, defect }, changes);
 }
 
 /** The audit trail keeps the resolution that this clears. */
-export function reopenDefect(transaction, { user, defectId }) {
+export async function reopenDefect(transaction, { user, defectId }) {
+  const { unit, defect } = await lockDefect(transaction, { user, defectId });
   const clearedFields = { resolutionNote: null, resolvedBy: null, resolvedAt: null, closedBy: null, closedAt: null };
-  return changeDefectStatus(transaction, { user, defectId }, { ...clearedFields, status: 'Open' });
+  return changeDefectStatus(transaction, { user, unit, defect }, { ...clearedFields, status: 'Open' });
 }
