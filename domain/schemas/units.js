@@ -25,7 +25,7 @@ function isFutureDate(date) {
   return date > new Date(Date.now() + LARGEST_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
-export const serialSchema = z
+const serialSchema = z
   .string('Enter the serial number')
   .trim()
   .min(1, { error: 'Enter the serial number', abort: true })

@@ -3,8 +3,8 @@ import { ATTENTION_KINDS } from '@cellhaul/domain';
 import { subHours } from 'date-fns';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createPdfFile } from './support/files.js';
-import { getSuccessBody } from './support/fixtures.js';
 import { createHandoverFixtures } from './support/handoverFixtures.js';
+import { listAllItems } from './support/requests.js';
 import { createTestServer } from './support/testServer.js';
 
 let server, managerClient, engineerClient, fixtures;
@@ -17,19 +17,14 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-async function getCounts(client, query = '') {
-  const { items } = await getSuccessBody(client.get(`/attention?${query}`));
+async function getCounts(client, query) {
+  const items = await listAllItems(client, '/attention', query);
   return Object.fromEntries(items.map(({ kind, count }) => [kind, count]));
 }
 
 /** Reads the list one row a page, and checks that the count agrees with it. */
-async function listItems(kind, client = managerClient, query = '') {
-  const path = `/attention/items?kind=${kind}&limit=1&${query}`;
-  const pages = [await getSuccessBody(client.get(path))];
-  while (pages.at(-1).nextCursor)
-    pages.push(await getSuccessBody(client.get(`${path}&cursor=${pages.at(-1).nextCursor}`)));
-
-  const items = pages.flatMap((page) => page.items);
+async function listItems(kind, client = managerClient, query = {}) {
+  const items = await listAllItems(client, '/attention/items', { ...query, kind, limit: 1 });
   expect((await getCounts(client, query))[kind]).toBe(items.length);
   return items;
 }
@@ -138,7 +133,7 @@ test("lists active shipments that were due before the user's date", async () => 
   await fixtures.createShipment({ eta: '2026-02-01', statuses: ['Cancelled'] });
   await fixtures.createShipment();
 
-  expect(await listItems('overdueShipments', managerClient, 'today=2026-03-01')).toMatchObject([
+  expect(await listItems('overdueShipments', managerClient, { today: '2026-03-01' })).toMatchObject([
     { id, eta: '2026-02-28' },
   ]);
   expect(await listItems('overdueShipments')).toHaveLength(2);

@@ -1,5 +1,5 @@
 // Creates and hashes sign-in codes, session tokens and tracking tokens.
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@cellhaul/domain';
 
 const TOKEN_SIZE_BYTES = 24;
@@ -13,5 +13,5 @@ export function createSignInCode() {
 }
 
 export function hashSecret(secret) {
-  return createHash('sha256').update(secret).digest('hex');
+  return hash('sha256', secret);
 }

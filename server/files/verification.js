@@ -1,12 +1,12 @@
 // Compares the files in the media directory with their recorded hashes.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { listStoredFileHashes } from './queries.js';
 
 /** Returns null when the file's content has the hash `sha256`. */
 async function findFailureReason(mediaStore, sha256) {
   try {
     const bytes = await mediaStore.readFile(sha256);
-    return createHash('sha256').update(bytes).digest('hex') === sha256 ? null : 'SHA-256 mismatch';
+    return hash('sha256', bytes) === sha256 ? null : 'SHA-256 mismatch';
   } catch ({ cause }) {
     return cause.code === 'ENOENT' ? 'missing' : `unreadable (${cause.code})`;
   }

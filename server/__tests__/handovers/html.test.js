@@ -1,5 +1,5 @@
 // Tests what the HTML of a handover holds.
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { createPdfFile } from '../support/files.js';
 import { createHandoverFixtures } from '../support/handoverFixtures.js';
 import { createTestServer } from '../support/testServer.js';
@@ -19,21 +19,26 @@ async function getHandoverText(unit) {
   return html.split('<body>')[1].replace(/(<[^>]*>|\s)+/g, ' ');
 }
 
-test('prints the specifications, site, timeline and documents of a final handover', async () => {
+describe('a final handover', async () => {
   const site = await fixtures.createSite({ name: 'Bramford', latitude: 52.0712, longitude: -1.0634 });
   const unit = await createCommissionedUnit({ siteId: site.id, sitePosition: 'Pad 7' });
-
   const text = await getHandoverText(unit);
 
-  expect(text).toContain(
-    'Model GridBlock 5000 Capacity 5,015 kWh Power 2,500 kW Chemistry LFP Manufactured 1 March 2026',
-  );
-  expect(text).toContain(
-    'Name Bramford Region Suffolk Position on site Pad 7 Site coordinates 52.07120° N, 1.06340° W',
-  );
-  expect(text).toMatch(/Civil Installation \d+ \w+ \d{4}, \d\d:\d\d UTC Manager 6 of 6/);
-  expect(text).toContain(`${unit.certificate.sha256} Verified Manager`);
-  expect(text).not.toMatch(/draft/i);
+  test.each([
+    [
+      'specifications',
+      'Model GridBlock 5000 Capacity 5,015 kWh Power 2,500 kW Chemistry LFP Manufactured 1 March 2026',
+    ],
+    ['site', 'Name Bramford Region Suffolk Position on site Pad 7 Site coordinates 52.07120° N, 1.06340° W'],
+    ['timeline', /Civil Installation \d+ \w+ \d{4}, \d\d:\d\d UTC Manager 6 of 6/],
+    ['documents', `${unit.certificate.sha256} Verified Manager`],
+  ])('prints the %s', (_sectionName, expectedText) => {
+    expect(text).toMatch(expectedText);
+  });
+
+  test('has no draft mark', () => {
+    expect(text).not.toMatch(/draft/i);
+  });
 });
 
 test('lists the defects, readings and checks that keep it a draft', async () => {
