@@ -2,14 +2,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
+import { TaskProgress } from '../components/feedback/TaskProgress.js';
 import { ImportPreview } from '../components/imports/ImportPreview.js';
 import { Screen } from '../components/layout/Screen.js';
-import { ScreenWakeLock } from '../components/layout/ScreenWakeLock.js';
 import { ScrollContent } from '../components/layout/ScrollContent.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
-import { ProgressBar } from '../components/ui/ProgressBar.js';
-import { Text } from '../components/ui/Text.js';
 import { useAdapters } from '../contexts/AppContext.js';
 import { useFeedback } from '../contexts/FeedbackContext.js';
 import { assertFileSize } from '../hooks/documents.js';
@@ -20,17 +18,6 @@ import { importText } from '../locales/spreadsheets.js';
 import { navigateBack } from '../utils/navigation.js';
 
 const DEFAULT_OPTIONS = { columnMapping: {}, defaultValues: {} };
-
-function UploadProgress({ fraction }) {
-  const label = importText.progress(fraction);
-  return (
-    <>
-      <ScreenWakeLock />
-      <Text variant="label">{label}</Text>
-      <ProgressBar fraction={fraction} label={label} />
-    </>
-  );
-}
 
 function ImportScreen({ kind }) {
   const navigation = useNavigation();
@@ -66,7 +53,7 @@ function ImportScreen({ kind }) {
   const fileAction = { icon: 'folder-open-outline', isDisabled: isBusy, onPress: picking.run };
   const footer = (
     <>
-      {isBusy && <UploadProgress fraction={uploadProgress} />}
+      {isBusy && <TaskProgress label={importText.progress(uploadProgress)} fraction={uploadProgress} />}
       {draft && (
         <Button
           label={importText.confirm(kind, draft.preview.createdCount)}

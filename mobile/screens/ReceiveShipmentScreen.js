@@ -2,14 +2,12 @@
 import { indexUnitsByCodeKey, resolveScannedUnit } from '@cellhaul/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { Sheet } from '../components/feedback/Sheet.js';
+import { ConfirmationSheet } from '../components/feedback/ConfirmationSheet.js';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
 import { ContinuousScanner } from '../components/scanner/ContinuousScanner.js';
 import { ReceiptProblemBadges, ReceiptSummary } from '../components/shipments/ReceiptSummary.js';
-import { Button } from '../components/ui/Button.js';
 import { useFeedback } from '../contexts/FeedbackContext.js';
 import { useSelectionOpener } from '../hooks/bulkActions.js';
-import { useTask } from '../hooks/queries.js';
 import { useScanSession } from '../hooks/scanSessions.js';
 import { useSheet } from '../hooks/sheets.js';
 import { useShipment, useShipmentMutations } from '../hooks/shipments.js';
@@ -35,19 +33,6 @@ function createReceipt({ units, unitsByCodeKey, scans }) {
   };
 }
 
-function ConfirmationSheet({ onSave, onClose, children }) {
-  const saving = useTask(async () => {
-    await onSave();
-    onClose();
-  });
-  const footer = <Button label={receiptText.save} isLoading={saving.isRunning} onPress={saving.run} />;
-  return (
-    <Sheet title={receiptText.detailTitle} footer={footer} onClose={onClose}>
-      {children}
-    </Sheet>
-  );
-}
-
 function ReceivingScanner({ shipment }) {
   const { units } = shipment;
   const session = useScanSession(`receive-${shipment.id}`);
@@ -69,6 +54,16 @@ function ReceivingScanner({ shipment }) {
   }
 
   const summary = <ReceiptSummary shipment={shipment} receipt={receipt} />;
+
+  function confirmReceipt() {
+    openSheet(ConfirmationSheet, {
+      title: receiptText.detailTitle,
+      button: { label: receiptText.save },
+      children: summary,
+      onConfirm: saveReceipt,
+    });
+  }
+
   return (
     <>
       <ContinuousScanner
@@ -78,7 +73,7 @@ function ReceivingScanner({ shipment }) {
         countLabel={receiptText.receivedOf(receivedUnitIds.length, units.length)}
         reviewContent={summary}
         isPaused={sheet !== null}
-        finishButton={{ onPress: () => openSheet(ConfirmationSheet, { children: summary, onSave: saveReceipt }) }}
+        finishButton={{ onPress: confirmReceipt }}
       >
         <ReceiptProblemBadges receipt={receipt} />
       </ContinuousScanner>

@@ -6,10 +6,8 @@ import { fetchAllPages, useTask } from '../../hooks/queries.js';
 import { siteHandoverText } from '../../locales/acceptances.js';
 import { requestForEachUnit } from '../../services/sequentialRequests.js';
 import { useBulkResult } from '../bulk/useBulkResult.js';
-import { ScreenWakeLock } from '../layout/ScreenWakeLock.js';
+import { TaskProgress } from '../feedback/TaskProgress.js';
 import { Button } from '../ui/Button.js';
-import { ProgressBar } from '../ui/ProgressBar.js';
-import { Text } from '../ui/Text.js';
 
 /** A current draft is not generated again while its reasons remain. */
 function isHandoverNeeded({ canGenerate, isReady, problem, draftReasons }) {
@@ -17,12 +15,9 @@ function isHandoverNeeded({ canGenerate, isReady, problem, draftReasons }) {
 }
 
 function RunProgress({ doneCount, totalCount, onStop }) {
-  const label = siteHandoverText.generating(doneCount, totalCount);
   return (
     <>
-      <ScreenWakeLock />
-      <Text variant="label">{label}</Text>
-      <ProgressBar fraction={doneCount / totalCount} label={label} />
+      <TaskProgress label={siteHandoverText.generating(doneCount, totalCount)} fraction={doneCount / totalCount} />
       <Button label={siteHandoverText.stop} tone="neutral" onPress={onStop} />
     </>
   );

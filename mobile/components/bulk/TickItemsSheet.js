@@ -8,11 +8,9 @@ import {
   STAGE_NAMES,
 } from '@cellhaul/domain';
 import { useState } from 'react';
-import { useTask } from '../../hooks/queries.js';
 import { bulkActionText } from '../../locales/bulkActions.js';
 import { toggleItem } from '../../utils/collections.js';
-import { Sheet } from '../feedback/Sheet.js';
-import { Button } from '../ui/Button.js';
+import { ConfirmationSheet } from '../feedback/ConfirmationSheet.js';
 import { Chip, ChipRow } from '../ui/Chip.js';
 import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
@@ -35,21 +33,13 @@ export function TickItemsSheet({ units, items, onSubmit, onClose }) {
   const [{ stage, itemIds }, setSelection] = useState({ stage: firstCurrentStage ?? stages[0], itemIds: [] });
   const stageUnits = units.filter((unit) => hasReachedStage(unit, stage));
 
-  const ticking = useTask(async () => {
-    await onSubmit(stageUnits, itemIds);
-    onClose();
-  });
-
-  const footer = (
-    <Button
-      label={bulkActionText.confirmTicks(stageUnits.length)}
-      isDisabled={itemIds.length === 0}
-      isLoading={ticking.isRunning}
-      onPress={ticking.run}
-    />
-  );
   return (
-    <Sheet title={bulkActionText.tickItems} footer={footer} onClose={onClose}>
+    <ConfirmationSheet
+      title={bulkActionText.tickItems}
+      button={{ label: bulkActionText.confirmTicks(stageUnits.length), isDisabled: itemIds.length === 0 }}
+      onConfirm={() => onSubmit(stageUnits, itemIds)}
+      onClose={onClose}
+    >
       <Text isSecondary>{bulkActionText.tickExplanation}</Text>
       <ChipRow>
         {stages.map((chipStage) => (
@@ -74,6 +64,6 @@ export function TickItemsSheet({ units, items, onSubmit, onClose }) {
             />
           ))}
       </Section>
-    </Sheet>
+    </ConfirmationSheet>
   );
 }

@@ -1,13 +1,11 @@
 // Confirms a status change: which units will move, which will not, and what is open on their checklists.
 import { getStatusChangeEffect, isShipmentActive, STAGE_NAMES } from '@cellhaul/domain';
-import { useTask } from '../../hooks/queries.js';
 import { useShipment } from '../../hooks/shipments.js';
 import { useTemplateItems } from '../../hooks/templates.js';
 import { formatCount } from '../../locales/common.js';
 import { statusChangeText } from '../../locales/shipments.js';
 import { groupItems } from '../../utils/collections.js';
-import { Sheet } from '../feedback/Sheet.js';
-import { Button } from '../ui/Button.js';
+import { ConfirmationSheet } from '../feedback/ConfirmationSheet.js';
 import { Notice } from '../ui/Notice.js';
 import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
@@ -67,23 +65,11 @@ function StatusChangeEffect({ shipment, status }) {
 export function StatusChangeSheet({ shipmentId, status, onConfirm, onClose }) {
   // The units can change while the sheet is open, for example when DispatchNotice is followed.
   const { data: shipment } = useShipment(shipmentId);
-  const confirmation = useTask(async () => {
-    await onConfirm();
-    onClose();
-  });
-
-  const footer = (
-    <Button
-      label={statusChangeText.confirm(status)}
-      tone={status === 'Cancelled' ? 'danger' : undefined}
-      isLoading={confirmation.isRunning}
-      onPress={confirmation.run}
-    />
-  );
+  const button = { label: statusChangeText.confirm(status), tone: status === 'Cancelled' ? 'danger' : undefined };
   return (
-    <Sheet title={statusChangeText.title} footer={footer} onClose={onClose}>
+    <ConfirmationSheet title={statusChangeText.title} button={button} onConfirm={onConfirm} onClose={onClose}>
       {!isShipmentActive({ status }) && <Notice tone="warning" message={statusChangeText.finalStatus} />}
       {shipment && <StatusChangeEffect shipment={shipment} status={status} />}
-    </Sheet>
+    </ConfirmationSheet>
   );
 }
