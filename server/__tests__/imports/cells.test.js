@@ -1,5 +1,5 @@
 // Tests reading the numbers, dates and text of a column.
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { parseColumn } from '../../imports/parsing/cells.js';
 
 /** Returns each cell's value, 'question' for an ambiguous cell and 'error' for an invalid one. */
@@ -114,6 +114,13 @@ describe('dates', () => {
     ['MDY', 'error'],
   ])('with dateOrder %s, reads "25/03/14" as %j', (dateOrder, expectedValue) => {
     expect(readDates(['25/03/14'], { dateOrder })).toEqual([expectedValue]);
+  });
+
+  test('does not offer a reading of "31/01/24" that is in the future', () => {
+    vi.setSystemTime('2026-03-01');
+    onTestFinished(() => vi.useRealTimers());
+
+    expect(readDates(['31/01/24'])).toEqual(['2024-01-31']);
   });
 
   test('takes the order that the header states', () => {

@@ -1,4 +1,5 @@
 // Tests importing units and sites through the API: the preview, repeats, races and the event.
+import { raw } from 'sql-template-tag';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabase } from '../../database/database.js';
 import { registerUnits } from '../../units/service.js';
@@ -20,6 +21,11 @@ function importUnits(content, options) {
 
 function importSites(content, options) {
   return getSuccessBody(uploadSpreadsheet(managerClient, 'sites', content, options));
+}
+
+async function countWaitingLocks() {
+  const statement = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  return (await queryRows(statement)).length;
 }
 
 function searchUnits(search) {
@@ -88,9 +94,6 @@ describe('POST /imports/units', () => {
   });
 
   test('counts a unit that is registered during the import as existing', async () => {
-    const countWaitingLocks = async () =>
-      (await queryRows("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"))
-        .length;
     let pendingImport;
 
     await createDatabase({ pool: server.pool }).runInTransaction(async (transaction) => {
@@ -156,10 +159,17 @@ describe('POST /imports/sites', () => {
 });
 
 test.each([
-  ['unit', () => importUnits('Serial\nCC-0001\nCC-0002')],
-  ['site', () => importSites('Name,Region\nAsh Farm,Kent\nYew Farm,Kent')],
-])('concurrent imports of one file create each %s once', async (_kind, importFile) => {
-  const results = await sendConcurrently(4, importFile);
+  ['units', () => importUnits('Serial\nCC-0001\nCC-0002')],
+  ['sites', () => importSites('Name,Region\nAsh Farm,Kent\nYew Farm,Kent')],
+])('concurrent imports of one file create its %s once', async (tableName, importFile) => {
+  let pendingImports;
 
-  expect(results.map(({ createdCount }) => createdCount).sort()).toEqual([0, 0, 0, 2]);
+  // The table lock allows reads and blocks inserts, so that the imports always overlap.
+  await createDatabase({ pool: server.pool }).runInTransaction(async (transaction) => {
+    await transaction.queryRows(raw(`LOCK TABLE ${tableName} IN SHARE MODE`));
+    pendingImports = sendConcurrently(2, importFile);
+    await vi.waitUntil(async () => (await countWaitingLocks()) === 2, { timeout: 30_000 });
+  });
+
+  expect((await pendingImports).map(({ createdCount }) => createdCount).sort()).toEqual([0, 2]);
 });

@@ -1,4 +1,5 @@
 // Tests that a confirmed change stays visible without a refetch.
+import { setTimeout } from 'node:timers/promises';
 import { queryKeys } from '../../../services/cache/queryKeys.js';
 import { listRows } from '../../../services/cache/queryState.js';
 import { createAdvanceAction, createCheckpointAction, createEntryAction } from '../../support/actions.js';
@@ -34,6 +35,18 @@ test('a confirmed advance is in the stored detail, list and shipment', async () 
   expect(queryClient.getQueryData(queryKeys.unit(unit.id))).toMatchObject(expectedUnit);
   expect(listRows(queryClient.getQueryData(listKey))).toMatchObject([expectedUnit]);
   expect(queryClient.getQueryData(queryKeys.shipment(shipment.id)).units).toMatchObject([expectedUnit]);
+});
+
+test('a confirmed action leaves the queue only after a slow write has stored its result', async () => {
+  const { client, unit, items } = await createAssignment();
+  const app = await launchServices({ client });
+  await downloadRecords(app);
+  const { multiSet } = app.adapters.storage;
+  jest.spyOn(app.adapters.storage, 'multiSet').mockImplementation((entries) => setTimeout(100, entries).then(multiSet));
+
+  await sendAction(app, createEntryAction(unit, items[0]));
+
+  expect(getCachedUnit(await app.restartApp(), unit).checklistEntries).toMatchObject([{ done: true }]);
 });
 
 test("a confirmed checkpoint's status is in the shipment list", async () => {

@@ -1,5 +1,6 @@
 // Tests which records are downloaded for offline use, and that a download never replaces newer data.
 import { UNIT_FIELDS } from '../../../../server/__tests__/support/fixtures.js';
+import { downloadOfflineRecords } from '../../../services/cache/offlineDownload.js';
 import { queryKeys } from '../../../services/cache/queryKeys.js';
 import { createEntryAction } from '../../support/actions.js';
 import { createPhone } from '../../support/phone.js';
@@ -8,6 +9,7 @@ import {
   createAssignment,
   downloadRecords,
   fetchList,
+  fetchUnit,
   getCachedUnit,
   launchServices,
   waitForStatuses,
@@ -103,6 +105,25 @@ test('a slow download does not overwrite a change that was confirmed meanwhile',
   await downloadPromise;
 
   expect(getCachedUnit(app, unit).checklistEntries).toMatchObject([{ done: true }]);
+});
+
+test.each([
+  ['the server has refused it', (app, unit) => expect(fetchUnit(app, unit)).rejects.toMatchObject({ status: 403 })],
+  ['the download was replaced', (_app, _unit, controller) => controller.abort()],
+])('a slow download does not store a reassigned unit after %s', async (_description, triggerEvent) => {
+  const { client, unit } = await createAssignment();
+  const app = await launchServices({ client });
+  const releaseResponses = app.proxy.holdResponses(isBatchRequest);
+  const controller = new AbortController();
+  const downloadPromise = downloadOfflineRecords(app, controller.signal);
+  await waitUntil(() => app.proxy.requests.find(isBatchRequest)?.status === 200);
+
+  await server.assignUnit(unit, null);
+  await triggerEvent(app, unit, controller);
+  releaseResponses();
+  await downloadPromise;
+
+  expect(listCachedIds(app)).toEqual([]);
 });
 
 test("stores the manifest's first units when not all fit, and stops downloading", async () => {

@@ -84,6 +84,15 @@ test("evicts records that were only opened, and then the manifest's last units",
   expect((await launchCache(adapters)).restoredUnitIds).toEqual(createIds(4));
 });
 
+test('keeps the checklist templates, the oldest entry, when the cache is full', async () => {
+  const cache = await launchCache(createFakeAdapters().adapters);
+  cache.queryClient.setQueryData(queryKeys.templateItems, [{ id: 'item-1' }]);
+
+  await cache.cacheUnits(createIds(5), 1000);
+
+  expect(cache.isStored(queryKeys.templateItems)).toBe(true);
+});
+
 test.each([{ id: 'user-2' }, { role: 'engineer' }])(
   'deletes the cache when the user changes by %j',
   async (changes) => {

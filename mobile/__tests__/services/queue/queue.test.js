@@ -117,3 +117,12 @@ test('a file that cannot be deleted fails neither the removal nor the next load'
   expect(queue.getActions()).toEqual([]);
   expect(await loadStoredActions(adapters)).toEqual([]);
 });
+
+test('retryAction gives a failed action all its attempts again', async () => {
+  const { adapters, queue, action } = await createQueueWithAction();
+  await queue.updateAction(action.id, { status: 'failed', attempts: 5, error: { isTransient: true } });
+
+  await queue.retryAction(action);
+
+  expect(await loadStoredActions(adapters)).toEqual([{ ...action, status: 'pending', attempts: 0 }]);
+});

@@ -54,6 +54,7 @@ test.each([
   { failedId: 'otherStageTick', laterIds: ['advance'], expectedIds: [] },
   { failedId: 'photo', laterIds: ['tick', 'photoRemoval', 'advance'], expectedIds: ['photoRemoval', 'advance'] },
   { failedId: 'defect', laterIds: ['tick', 'resolution', 'advance'], expectedIds: ['resolution', 'advance'] },
+  { failedId: 'resolution', laterIds: ['tick', 'advance'], expectedIds: ['advance'] },
   { failedId: 'checkpoint', laterIds: ['receipt', 'nextCheckpoint'], expectedIds: ['nextCheckpoint'] },
 ])('a refused $failedId blocks $expectedIds of $laterIds', ({ expectedIds, ...actionIds }) => {
   expect(findBlockedIds({ ...actionIds, isTransient: false })).toEqual(expectedIds);
