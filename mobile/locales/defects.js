@@ -1,4 +1,5 @@
 // Text for defects.
+import { formatCount } from './common.js';
 
 export const defectText = {
   title: 'Defects',
@@ -6,6 +7,8 @@ export const defectText = {
   newDefect: 'New defect',
   report: 'Report defect',
   reported: 'Defect reported',
+  view: 'View defect',
+  blockedBy: (count) => `This unit is blocked by ${formatCount(count, 'defect')}`,
   description: 'What is wrong',
   isBlocking: 'Blocks this unit',
   isBlockingHint: "The unit can't advance until the defect is resolved. Other defects go on the punch list.",

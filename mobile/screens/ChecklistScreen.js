@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ChecklistItem } from '../components/checklists/ChecklistItem.js';
 import { ChecklistProgressRow, getChecklistProgress } from '../components/checklists/ChecklistSummary.js';
 import { SupersededEntries } from '../components/checklists/SupersededEntries.js';
+import { BlockingDefectNotice } from '../components/defects/BlockingDefectNotice.js';
 import { QueryScreen } from '../components/layout/QueryScreen.js';
 import { Screen } from '../components/layout/Screen.js';
 import { ScreenRefreshControl, ScrollContent } from '../components/layout/ScrollContent.js';
@@ -53,7 +54,9 @@ function Checklist({ unit, templateItems, updatedAt }) {
     params.isBlocked && stage === unit.stage ? rows.filter(({ problems }) => problems.length > 0) : [];
   const canAdd = !unit.archivedAt && canFillChecklist(user, stage);
   const canRemove = canAdd && !hasLeftStage(unit, stage);
-  const canAdvance = canAdd && stage === unit.stage && !findAdvanceRefusal({ user, unit, templateItems });
+  const refusal = findAdvanceRefusal({ user, unit, templateItems, fromStage: stage });
+  const canAdvance = canAdd && !refusal;
+  const findOpenDefect = (item) => unit.defects.find(({ itemId, status }) => itemId === item.id && status === 'Open');
 
   function chooseStage() {
     openSheet(StageSheet, {
@@ -75,6 +78,7 @@ function Checklist({ unit, templateItems, updatedAt }) {
     <Screen title={unit.serial} updatedAt={updatedAt} footer={<ButtonRow buttons={buttons} />}>
       <Toolbar>
         {highlightedRows.length > 0 && <Notice tone="danger" message={checklistText.blocked(highlightedRows.length)} />}
+        {refusal?.code === 'BLOCKING_DEFECT' && <BlockingDefectNotice unit={unit} />}
       </Toolbar>
       <ScrollContent ref={scrollViewRef} refreshControl={<ScreenRefreshControl />}>
         <Section>
@@ -88,6 +92,7 @@ function Checklist({ unit, templateItems, updatedAt }) {
             <ChecklistItem
               unitId={unit.id}
               row={row}
+              openDefectId={findOpenDefect(row.item)?.id}
               mutations={mutations}
               canAdd={canAdd}
               canRemove={canRemove}

@@ -2,6 +2,7 @@
 import { FINAL_STAGE, hasReachedStage } from '@cellhaul/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { ChecklistSummary } from '../components/checklists/ChecklistSummary.js';
+import { BlockingDefectNotice } from '../components/defects/BlockingDefectNotice.js';
 import { DefectSection } from '../components/defects/DefectSection.js';
 import { DocumentSection } from '../components/documents/DocumentSection.js';
 import { Screen } from '../components/layout/Screen.js';
@@ -27,6 +28,7 @@ function UnitDetail({ unit, templateItems }) {
     <>
       {unit.archivedAt && <Notice icon="archive" message={unitText.archivedNotice(unit.archiveReason)} />}
       <UnitHeaderCard unit={unit} templateItems={templateItems} onAssign={editEngineer} />
+      <BlockingDefectNotice unit={unit} />
       {isSaving && <Notice tone="accent" icon="cloud-upload" message={commonText.saving} />}
       {needsDeployment && !unit.siteId && <Notice tone="warning" message={unitText.sitePrompt} onPress={editSite} />}
       {needsDeployment && !unit.assignedEngineerId && (

@@ -60,11 +60,11 @@ function ItemStatus({ unitId, row: { item, entry, problems }, isHighlighted }) {
 }
 
 /** `canAdd` allows recording work; `canRemove` also allows taking it back. */
-function ChecklistItemCard({ unitId, row, mutations, canAdd, canRemove, isHighlighted }) {
+function ChecklistItemCard({ unitId, row, openDefectId, mutations, canAdd, canRemove, isHighlighted }) {
   const { item, entry, problems } = row;
   const { colors, tones } = useTheme();
   const { haptics } = useAdapters();
-  const { buttons, openMenu, sheet } = useItemActions({ unitId, row, mutations, canRemove });
+  const { buttons, openMenu, sheet } = useItemActions({ unitId, row, openDefectId, mutations, canRemove });
   const isTicked = Boolean(entry?.done);
 
   const tick = useTask(async () => {

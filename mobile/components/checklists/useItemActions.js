@@ -10,7 +10,8 @@ import { ReasonSheet } from '../forms/ReasonSheet.js';
 import { NoteSheet } from './NoteSheet.js';
 import { ReadingSheet } from './ReadingSheet.js';
 
-export function useItemActions({ unitId, row: { item, templateItem, entry, problems }, mutations, canRemove }) {
+export function useItemActions({ unitId, row, openDefectId, mutations, canRemove }) {
+  const { item, templateItem, entry, problems } = row;
   const { sheet, openSheet } = useSheet();
   const updateEntry = (update) => mutations.updateEntry(item, update);
   const photoCapture = useTask((source) => mutations.addPhotos(item, source));
@@ -58,8 +59,13 @@ export function useItemActions({ unitId, row: { item, templateItem, entry, probl
     defectAction,
   ];
 
+  const openDefectAction = {
+    ...defectAction,
+    title: defectText.view,
+    onPress: () => router.navigate(`/units/${unitId}/defects/${openDefectId}`),
+  };
   const actionsByProblem = {
-    failedReading: [readingAction, defectAction],
+    failedReading: [readingAction, openDefectId ? openDefectAction : defectAction],
     missingReading: [readingAction],
     missingPhoto: [{ ...cameraAction, isLoading: photoCapture.isRunning }],
     notTicked: [],
