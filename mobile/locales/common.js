@@ -45,6 +45,8 @@ export const commonText = {
   clearField: (label) => `Clear ${label.toLowerCase()}`,
   optionalLabel: (label) => `${label} (optional)`,
   offline: (updatedAt) => (updatedAt ? `Offline – last updated at ${formatRecentTime(updatedAt)}` : 'Offline'),
+  offlineQueued: 'Offline – you can still save this',
+  offlineUnavailable: 'Offline – saving this needs a signal',
   noMatches: { title: 'No matches', message: 'Check the spelling, or change the filters.' },
   noMatchesOffline: { title: 'No matches on this phone', message: 'There may be more when you have a signal.' },
   discardChanges: {

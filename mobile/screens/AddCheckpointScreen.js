@@ -80,6 +80,7 @@ function CheckpointForm({ shipment }) {
 
   return (
     <FormScreen
+      isQueued
       title={checkpointText.add}
       form={form}
       submitLabel={checkpointText.save}

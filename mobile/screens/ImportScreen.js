@@ -14,6 +14,7 @@ import { assertFileSize } from '../hooks/documents.js';
 import { useDiscardConfirmation } from '../hooks/forms.js';
 import { useTask } from '../hooks/queries.js';
 import { useImport } from '../hooks/spreadsheets.js';
+import { commonText } from '../locales/common.js';
 import { importText } from '../locales/spreadsheets.js';
 import { navigateBack } from '../utils/navigation.js';
 
@@ -69,6 +70,7 @@ function ImportScreen({ kind }) {
     <Screen
       title={importText.title(kind)}
       actions={[draft && { ...fileAction, label: importText.chooseAnotherFile }]}
+      offlineMessage={commonText.offlineUnavailable}
       footer={footer}
     >
       {draft ? (

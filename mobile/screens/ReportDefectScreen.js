@@ -26,6 +26,7 @@ function DefectForm({ unit, item }) {
 
   return (
     <FormScreen
+      isQueued
       title={defectText.newDefect}
       form={form}
       submitLabel={defectText.report}

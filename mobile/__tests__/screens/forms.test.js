@@ -179,6 +179,14 @@ describe('a slow server', () => {
   });
 });
 
+test('a form that cannot be queued says so before it is submitted offline', async () => {
+  const { goOffline } = await fillSiteForm('Burwell');
+
+  goOffline();
+
+  expect(await findText('Offline – saving this needs a signal')).toBeVisible();
+});
+
 test.each([
   ['/units/new?code=%7B', 'New unit'],
   ['/units/new?code=%E0%A4%A', 'New unit'],

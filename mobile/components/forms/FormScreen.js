@@ -15,7 +15,7 @@ import { SubmitButton } from './SubmitButton.js';
 /**
  * `onSubmit(values, changes)` saves, or resolves false to stay on the form. `changes` has only the edited fields, so
  * that saving them does not overwrite what someone else changed meanwhile. `getSavedMessage(result)` is then shown,
- * and the screen goes to `getNextPath(result)`, or back.
+ * and the screen goes to `getNextPath(result)`, or back. `isQueued` marks a form that can be saved offline.
  */
 export function FormScreen({
   title,
@@ -24,6 +24,7 @@ export function FormScreen({
   onSubmit,
   getSavedMessage,
   getNextPath,
+  isQueued,
   children,
 }) {
   const navigation = useNavigation();
@@ -59,7 +60,11 @@ export function FormScreen({
   );
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen
+      title={title}
+      offlineMessage={isQueued ? commonText.offlineQueued : commonText.offlineUnavailable}
+      footer={footer}
+    >
       <ScrollContent>
         <FormProvider {...form}>{children}</FormProvider>
       </ScrollContent>

@@ -33,8 +33,8 @@ function ScreenHeader({ title, isTab, actions, onBack = navigateBack }) {
   );
 }
 
-/** `actions` are IconButton props; falsy elements are omitted. `updatedAt` is shown in the offline notice. */
-export function Screen({ title, isTab, actions = [], updatedAt, footer, onBack, children }) {
+/** `actions` are IconButton props; falsy ones are omitted. The offline notice has `offlineMessage` or `updatedAt`. */
+export function Screen({ title, isTab, actions = [], updatedAt, offlineMessage, footer, onBack, children }) {
   const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   // The tab bar covers the bottom inset of a tab.
@@ -44,7 +44,7 @@ export function Screen({ title, isTab, actions = [], updatedAt, footer, onBack, 
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={[styles.fill, padding]}>
         <ScreenHeader title={title} isTab={isTab} actions={actions.filter(Boolean)} onBack={onBack} />
-        <StatusNotices updatedAt={updatedAt} />
+        <StatusNotices updatedAt={updatedAt} offlineMessage={offlineMessage} />
         <View style={styles.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

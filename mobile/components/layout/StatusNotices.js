@@ -28,7 +28,7 @@ function ConflictNotice({ conflicts }) {
   );
 }
 
-export function StatusNotices({ updatedAt }) {
+export function StatusNotices({ updatedAt, offlineMessage = commonText.offline(updatedAt) }) {
   const { queue, positionSharing } = useServices();
   const isOnline = useIsOnline();
   const conflicts = useQueuedActions(({ status }) => status === 'conflict');
@@ -38,7 +38,7 @@ export function StatusNotices({ updatedAt }) {
 
   return (
     <Toolbar>
-      {!isOnline && <Notice tone="warning" icon="cloud-offline" message={commonText.offline(updatedAt)} />}
+      {!isOnline && <Notice tone="warning" icon="cloud-offline" message={offlineMessage} />}
       {hasLoadFailed && (
         <Notice
           tone="danger"
