@@ -33,7 +33,7 @@ export const bulkActionText = {
   tickExplanation: 'Items that need a photo or a reading are done unit by unit.',
   confirmTicks: (count) => `Tick for ${formatCount(count, 'unit')}`,
   addToShipment: 'Add to shipment',
-  noPlannedShipments: { title: 'No planned shipments', message: 'Create one in the Shipments tab first.' },
+  noPlannedShipments: { title: 'No planned shipments', message: 'Create one, then choose it here.' },
   otherDestination: 'Goes to another site',
   reassignmentWarning: ({ name, lastActiveAt }, currentTime) =>
     `${name} has units in this selection. ${userText.lastSynced(lastActiveAt, currentTime)}. If you reassign them, any unsent work waits on that phone until they are assigned back.`,

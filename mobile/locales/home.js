@@ -16,6 +16,7 @@ export const homeText = {
   setupTitle: 'Set up your project',
   setupSteps: {
     invite: { title: 'Invite your team', detail: 'Engineers, warehouse staff and coordinators' },
+    reviewTemplates: { title: 'Review the checklists', detail: "Against your supplier's manual" },
     addSite: { title: 'Add a site', detail: 'Where the units will be installed' },
     importUnits: { title: 'Import units', detail: "From the manufacturer's packing list" },
     register: { title: 'Register a unit', detail: 'Scan its label or type in its details' },

@@ -40,6 +40,7 @@ export const statusChangeText = {
   title: 'Change status',
   confirm: (status) => `Set to ${SHIPMENT_STATUS_NAMES[status]}`,
   changed: (reference, status) => `${reference} is now ${SHIPMENT_STATUS_NAMES[status].toLowerCase()}`,
+  allReceived: 'Every unit has been received. Mark the shipment as delivered.',
   finalStatus: "This ends the shipment and frees its units for another one. It can't be undone.",
   movedUnits: (count, stage) => `${formatCount(count, 'unit')} will move to ${STAGE_NAMES[stage]}`,
   unmovedUnits: (count) => `${formatCount(count, 'unit')} will not change stage`,

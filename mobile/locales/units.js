@@ -11,6 +11,7 @@ export const unitListText = {
   allSites: 'All sites',
   archived: 'Archived',
   empty: 'No units yet',
+  emptyAtStage: (stage) => `No units at ${STAGE_NAMES[stage]}`,
   emptyHint: "Scan a unit's label or type in its details.",
   emptyHintWithoutPermission: 'Units appear here once they are registered.',
   emptyHintForEngineer: 'Units appear here once they are assigned to you.',

@@ -1,5 +1,4 @@
 // Previews a document or a handover, and shares, saves or reviews it.
-import { DOCUMENT_TYPE_NAMES } from '@cellhaul/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 import { DocumentActions } from '../components/documents/DocumentActions.js';
@@ -42,7 +41,7 @@ function DocumentDetail({ unit, document, updatedAt }) {
 
   return (
     <Screen
-      title={DOCUMENT_TYPE_NAMES[document.type]}
+      title={unit.serial}
       actions={actions}
       updatedAt={updatedAt}
       footer={!unit.archivedAt && <DocumentActions unit={unit} document={document} shareAction={shareAction} />}

@@ -6,7 +6,7 @@ import { GroupedList } from '../components/layout/GroupedList.js';
 import { Screen } from '../components/layout/Screen.js';
 import { Toolbar } from '../components/layout/Toolbar.js';
 import { ShipmentRow } from '../components/shipments/ShipmentRow.js';
-import { Chip, ChipRow } from '../components/ui/Chip.js';
+import { ChoiceChips } from '../components/ui/Chip.js';
 import { SearchField } from '../components/ui/SearchField.js';
 import { usePermission } from '../contexts/UserContext.js';
 import { useShipmentList } from '../hooks/shipments.js';
@@ -28,17 +28,13 @@ export function ShipmentListScreen() {
     <Screen isTab title={shipmentText.title} updatedAt={query.updatedAt} actions={[createAction]}>
       <Toolbar>
         <SearchField label={shipmentText.search} {...searchField} />
-        <ChipRow>
-          <Chip label={commonText.all} isSelected={!selectedStatus} onPress={() => setSelectedStatus(undefined)} />
-          {SHIPMENT_STATUSES.map((status) => (
-            <Chip
-              key={status}
-              label={SHIPMENT_STATUS_NAMES[status]}
-              isSelected={status === selectedStatus}
-              onPress={() => setSelectedStatus(status)}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceChips
+          values={SHIPMENT_STATUSES}
+          names={SHIPMENT_STATUS_NAMES}
+          noneLabel={commonText.all}
+          selectedValue={selectedStatus}
+          onSelect={setSelectedStatus}
+        />
       </Toolbar>
       <GroupedList
         query={query}

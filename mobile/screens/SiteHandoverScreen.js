@@ -3,7 +3,7 @@ import { READINESS_PROBLEM_NAMES } from '@cellhaul/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { AcceptanceSection } from '../components/acceptance/AcceptanceSection.js';
-import { HandoverRun } from '../components/acceptance/HandoverRun.js';
+import { HandoverRun, isHandoverNeeded } from '../components/acceptance/HandoverRun.js';
 import { GroupedList } from '../components/layout/GroupedList.js';
 import { Screen } from '../components/layout/Screen.js';
 import { ScreenWakeLock } from '../components/layout/ScreenWakeLock.js';
@@ -26,19 +26,23 @@ function ReadinessCard({ site, units }) {
   const packageExport = useTask(useAcceptanceMutations(site).exportPackage);
   const readyCount = units.filter(({ isReady }) => isReady).length;
   const label = siteHandoverText.readyCount(readyCount, units.length);
-  const actions = [
-    units.some(isAwaitingAcceptance) && {
-      label: acceptanceText.sign,
-      icon: 'pencil-outline',
-      onPress: () => router.navigate(`/sites/${site.id}/acceptance`),
-    },
-    {
-      label: siteHandoverText.exportPackage,
-      icon: 'share-outline',
-      isLoading: packageExport.isRunning,
-      onPress: packageExport.run,
-    },
-  ];
+  const signAction = units.some(isAwaitingAcceptance) && {
+    label: acceptanceText.sign,
+    icon: 'create-outline',
+    onPress: () => router.navigate(`/sites/${site.id}/acceptance`),
+  };
+  const exportAction = {
+    label: siteHandoverText.exportPackage,
+    icon: 'share-outline',
+    isLoading: packageExport.isRunning,
+    onPress: packageExport.run,
+  };
+
+  /** While a handover is needed, HandoverRun has the primary button. */
+  function getPrimaryAction() {
+    if (readyCount === 0 || units.some(isHandoverNeeded)) return null;
+    return signAction || exportAction;
+  }
 
   return (
     <Card>
@@ -48,7 +52,7 @@ function ReadinessCard({ site, units }) {
       </View>
       <ProgressBar fraction={readyCount / units.length} label={label} />
       <HandoverRun site={site} units={units} />
-      <CardActions actions={actions} />
+      <CardActions primaryAction={getPrimaryAction()} actions={[signAction, exportAction]} />
       {packageExport.isRunning && <ScreenWakeLock />}
     </Card>
   );

@@ -15,7 +15,7 @@ async function findSerials() {
 }
 
 describe('an empty project', () => {
-  const STEPS = ['Invite your team', 'Add a site', 'Import units', 'Register a unit'];
+  const STEPS = ['Invite your team', 'Review the checklists', 'Add a site', 'Import units', 'Register a unit'];
 
   test.each([
     ['admin', STEPS],

@@ -89,6 +89,20 @@ describe('units', () => {
     await waitForShipment(shipment, { units: [{ id: unit.id }] });
   });
 
+  test('a shipment that is created for a selection is offered to that selection', async () => {
+    const { units } = await openShipment({ statuses: ['Cancelled'] });
+    for (const name of ['Bulk actions', 'Add to shipment', 'New shipment']) await pressButton(name);
+    await enterText('Reference', 'ROAD-18');
+    await enterText('Origin', 'Ipswich');
+    await enterText('Destination', 'Bramford');
+    await pressButton('Create shipment');
+
+    await pressButton('ROAD-18');
+
+    await findText('Done for 1 unit');
+    expect((await server.getUnit(units[0].id)).shipments.map(({ reference }) => reference)).toContain('ROAD-18');
+  });
+
   test('refuses to leave once its last unit is removed', async () => {
     const { shipment, units } = await openShipment();
     await pressButton(`Remove ${units[0].serial}`);
@@ -138,6 +152,18 @@ describe('status', () => {
       'Now at Factory Registered',
       units[1].serial,
     ]);
+  });
+
+  test('a complete receipt leads to Delivered', async () => {
+    const unit = await server.createUnit();
+    const shipment = await server.createShipment({ units: [unit], statuses: ['InTransit'] });
+    await client.post(`/shipments/${shipment.id}/receipts`, { receivedUnitIds: [unit.id], unexpectedCodes: [] });
+    await renderApp({ client, path: `/shipments/${shipment.id}` });
+
+    await pressButton(/^Every unit has been received/);
+    await pressButton('Set to Delivered');
+
+    await waitForShipment(shipment, { status: 'Delivered' });
   });
 
   test('the confirmation of a warehouse load leads to advancing its units to Dispatched', async () => {

@@ -10,7 +10,7 @@ import { TaskProgress } from '../feedback/TaskProgress.js';
 import { Button } from '../ui/Button.js';
 
 /** A current draft is not generated again while its reasons remain. */
-function isHandoverNeeded({ canGenerate, isReady, problem, draftReasons }) {
+export function isHandoverNeeded({ canGenerate, isReady, problem, draftReasons }) {
   return canGenerate && !isReady && !(problem === 'handoverDraft' && draftReasons);
 }
 

@@ -24,7 +24,7 @@ export function SignatureField({ name, label }) {
           </Touchable>
         </Field>
       ) : (
-        <ChoiceField {...fieldProps} icon="pencil-outline" placeholder={acceptanceText.tapToSign} onPress={openPad} />
+        <ChoiceField {...fieldProps} icon="create-outline" placeholder={acceptanceText.tapToSign} onPress={openPad} />
       )}
       {sheet}
     </>

@@ -14,7 +14,6 @@ import { bulkActionText, labelText } from '../../locales/bulkActions.js';
 import { assignmentText, stageText, unitText } from '../../locales/units.js';
 import { ReasonSheet } from '../forms/ReasonSheet.js';
 import { SiteSheet } from '../sites/SiteSheet.js';
-import { Button } from '../ui/Button.js';
 import { Card, CardActions } from '../ui/Card.js';
 import { EngineerSheet } from '../users/EngineerSheet.js';
 import { AttachDocumentSheet } from './AttachDocumentSheet.js';
@@ -123,8 +122,11 @@ export function BulkActionCard({ units, templateItems, openSheet, onResult }) {
   const advanceLabel = fromStages.length === 1 ? stageText.advance(fromStages[0]) : bulkActionText.advance;
   return (
     <Card>
-      {fromStages.length > 0 && <Button label={advanceLabel} onPress={openAdvanceSheet} />}
-      <CardActions actions={actions} actionWidth={90} />
+      <CardActions
+        primaryAction={fromStages.length > 0 && { label: advanceLabel, onPress: openAdvanceSheet }}
+        actions={actions}
+        actionWidth={90}
+      />
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { bulkActionText } from '../../locales/bulkActions.js';
 import { toggleItem } from '../../utils/collections.js';
 import { ConfirmationSheet } from '../feedback/ConfirmationSheet.js';
-import { Chip, ChipRow } from '../ui/Chip.js';
+import { ChoiceChips } from '../ui/Chip.js';
 import { Row } from '../ui/Row.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
@@ -41,16 +41,12 @@ export function TickItemsSheet({ units, items, onSubmit, onClose }) {
       onClose={onClose}
     >
       <Text isSecondary>{bulkActionText.tickExplanation}</Text>
-      <ChipRow>
-        {stages.map((chipStage) => (
-          <Chip
-            key={chipStage}
-            label={STAGE_NAMES[chipStage]}
-            isSelected={chipStage === stage}
-            onPress={() => setSelection({ stage: chipStage, itemIds: [] })}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        values={stages}
+        names={STAGE_NAMES}
+        selectedValue={stage}
+        onSelect={(newStage) => setSelection({ stage: newStage, itemIds: [] })}
+      />
       <Section>
         {items
           .filter((item) => item.stage === stage)

@@ -6,13 +6,14 @@ import { SearchField } from '../ui/SearchField.js';
 import { Sheet } from './Sheet.js';
 
 // The search text is state of a component inside the sheet: state outside a Portal reaches it late and moves the caret.
-function SearchResults({ searchLabel, useList, filters, emptyState, renderHeader, renderItem }) {
+function SearchResults({ searchLabel, useList, filters, filterChips, emptyState, renderHeader, renderItem }) {
   const { search, ...searchField } = useSearchText();
   const query = useList({ ...filters, search });
   return (
     <>
       <Toolbar>
         <SearchField label={searchLabel} {...searchField} />
+        {filterChips}
       </Toolbar>
       <GroupedList
         query={query}

@@ -10,6 +10,7 @@ import { Section } from '../ui/Section.js';
 
 const STEPS = [
   { name: 'invite', permission: 'inviteUsers', icon: 'people', path: '/users/new' },
+  { name: 'reviewTemplates', permission: 'editTemplates', icon: 'list', path: '/templates' },
   { name: 'addSite', permission: 'manageSites', icon: 'location', path: '/sites/new' },
   { name: 'importUnits', permission: 'registerUnits', icon: 'grid', path: '/units/import' },
   { name: 'register', permission: 'registerUnits', icon: 'scan', path: '/units/new' },

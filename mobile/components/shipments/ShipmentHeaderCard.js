@@ -15,20 +15,21 @@ import { useShipmentMutations } from '../../hooks/shipments.js';
 import { bulkActionText, receiptText, scanSessionText } from '../../locales/bulkActions.js';
 import { checkpointText, shipmentText, statusChangeText } from '../../locales/shipments.js';
 import { MenuSheet } from '../feedback/MenuSheet.js';
-import { Button } from '../ui/Button.js';
 import { Card, CardActions } from '../ui/Card.js';
+import { Notice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
 import { AddUnitsSheet } from './AddUnitsSheet.js';
 import { ShipmentBadges } from './ShipmentBadges.js';
 import { StatusChangeSheet } from './StatusChangeSheet.js';
 
-export function ShipmentHeaderCard({ shipment, openSheet }) {
-  const canManage = usePermission('manageShipments') && isShipmentActive(shipment);
+function canMarkDelivered(shipment) {
+  const receivedIds = new Set(shipment.receipts.flatMap(({ receivedUnitIds }) => receivedUnitIds));
+  return !findStatusChangeRefusal(shipment, 'Delivered') && shipment.units.every(({ id }) => receivedIds.has(id));
+}
+
+function useStatusChange(shipment, openSheet) {
   const { changeStatus } = useShipmentMutations();
   const { showSuccess, showWarning } = useFeedback();
-  const openSelection = useSelectionOpener();
-  const canLoad = canManage && shipment.status === 'Planned';
-  const hasUnits = shipment.units.length > 0;
 
   function startStatusChange(status) {
     const refusal = findStatusChangeRefusal(shipment, status);
@@ -50,22 +51,50 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
     openSheet(MenuSheet, { title: statusChangeText.title, choices });
   }
 
+  return { startStatusChange, chooseStatus };
+}
+
+function ShipmentActions({ shipment, canManage, openSheet, onChangeStatus }) {
+  const openSelection = useSelectionOpener();
+  const canLoad = canManage && shipment.status === 'Planned';
+  const hasUnits = shipment.units.length > 0;
+  const canReceive = hasUnits && !canLoad && shipment.status !== 'Cancelled';
   const openScreen = (path) => () => router.navigate(`/shipments/${shipment.id}/${path}`);
-  const loadingActions = [
-    { label: shipmentText.addUnits, icon: 'add-circle-outline', onPress: () => openSheet(AddUnitsSheet, { shipment }) },
-    { label: scanSessionText.load, icon: 'scan-outline', onPress: openScreen('load') },
-  ];
-  const canReceive = hasUnits && shipment.status !== 'Cancelled';
-  const receivingAction = canReceive && {
+
+  const statusAction = canManage && { label: statusChangeText.title, icon: 'swap-horizontal', onPress: onChangeStatus };
+  const addAction = canLoad && {
+    label: shipmentText.addUnits,
+    icon: 'add-circle-outline',
+    onPress: () => openSheet(AddUnitsSheet, { shipment }),
+  };
+  const receiveAction = canReceive && {
     label: receiptText.action,
     icon: 'scan-outline',
     onPress: openScreen('receive'),
   };
   const actions = [
-    ...(canLoad ? loadingActions : [receivingAction]),
+    addAction,
+    canLoad && { label: scanSessionText.load, icon: 'scan-outline', onPress: openScreen('load') },
+    receiveAction,
     canManage && { label: checkpointText.add, icon: 'flag-outline', onPress: openScreen('checkpoint') },
     hasUnits && { label: bulkActionText.action, icon: 'layers-outline', onPress: () => openSelection(shipment.units) },
+    statusAction,
   ];
+
+  function getPrimaryAction() {
+    if (canLoad && !hasUnits) return addAction;
+    if (canManage) return statusAction;
+    return shipment.status !== 'Planned' && shipment.receipts.length === 0 && receiveAction;
+  }
+
+  return (
+    <CardActions primaryAction={getPrimaryAction()} actions={actions} actionWidth={canLoad && hasUnits ? 110 : 76} />
+  );
+}
+
+export function ShipmentHeaderCard({ shipment, openSheet }) {
+  const canManage = usePermission('manageShipments') && isShipmentActive(shipment);
+  const { startStatusChange, chooseStatus } = useStatusChange(shipment, openSheet);
 
   return (
     <Card>
@@ -76,8 +105,15 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
         </Text>
         <Text isSecondary>{shipmentText.route(shipment)}</Text>
       </View>
-      {canManage && <Button label={statusChangeText.title} onPress={chooseStatus} />}
-      <CardActions actions={actions} actionWidth={canLoad ? 110 : 76} />
+      <ShipmentActions shipment={shipment} canManage={canManage} openSheet={openSheet} onChangeStatus={chooseStatus} />
+      {canManage && canMarkDelivered(shipment) && (
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          message={statusChangeText.allReceived}
+          onPress={() => startStatusChange('Delivered')}
+        />
+      )}
     </Card>
   );
 }

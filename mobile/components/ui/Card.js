@@ -1,8 +1,9 @@
-// A bordered card, and the row of icon actions that a detail screen's header card holds.
+// A bordered card, and the actions that a detail screen's header card holds.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { RADII, SIZES, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -18,17 +19,13 @@ export function Card({ style, children }) {
   );
 }
 
-/** `actions` are `{ label, icon, onPress, isLoading? }`; falsy elements are omitted. */
-export function CardActions({ actions, actionWidth = DEFAULT_ACTION_WIDTH }) {
+function ActionTiles({ actions, actionWidth = DEFAULT_ACTION_WIDTH }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const availableActions = actions.filter(Boolean);
-  if (availableActions.length === 0) return null;
-
   const actionStyle = [styles.action, { flexBasis: actionWidth * fontScale, backgroundColor: colors.raised }];
   return (
     <View style={styles.actions}>
-      {availableActions.map(({ label, icon, isLoading, onPress }) => (
+      {actions.map(({ label, icon, isLoading, onPress }) => (
         <Touchable key={label} aria-label={label} disabled={isLoading} onPress={() => onPress()} style={actionStyle}>
           {isLoading ? <ActivityIndicator size={22} /> : <Icon name={icon} size={22} color={colors.text} />}
           <Text variant="badge" style={styles.actionLabel}>
@@ -37,6 +34,22 @@ export function CardActions({ actions, actionWidth = DEFAULT_ACTION_WIDTH }) {
         </Touchable>
       ))}
     </View>
+  );
+}
+
+/**
+ * `actions` are `{ label, icon, onPress, isLoading? }`; falsy elements are omitted. `primaryAction`, which can be one
+ * of them, is the next step and gets the large button.
+ */
+export function CardActions({ primaryAction, actions, actionWidth }) {
+  const otherActions = actions.filter((action) => action && action !== primaryAction);
+  return (
+    <>
+      {primaryAction && (
+        <Button label={primaryAction.label} isLoading={primaryAction.isLoading} onPress={primaryAction.onPress} />
+      )}
+      {otherActions.length > 0 && <ActionTiles actions={otherActions} actionWidth={actionWidth} />}
+    </>
   );
 }
 

@@ -38,6 +38,18 @@ export function ChipRow({ children }) {
   );
 }
 
+/** One chip for each of `values`, labelled from `names`. With `noneLabel`, the first chip selects undefined. */
+export function ChoiceChips({ values, names, noneLabel, selectedValue, onSelect }) {
+  return (
+    <ChipRow>
+      {noneLabel && <Chip label={noneLabel} isSelected={!selectedValue} onPress={() => onSelect(undefined)} />}
+      {values.map((value) => (
+        <Chip key={value} label={names[value]} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
+      ))}
+    </ChipRow>
+  );
+}
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',

@@ -14,7 +14,6 @@ import { UploadSheet } from '../documents/UploadSheet.js';
 import { useHandoverTask } from '../documents/useHandoverTask.js';
 import { RecordSyncBadge } from '../queue/SyncBadge.js';
 import { BadgeRow } from '../ui/Badge.js';
-import { Button } from '../ui/Button.js';
 import { Card, CardActions } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
 import { AdvanceSheet } from './AdvanceSheet.js';
@@ -63,10 +62,10 @@ export function UnitHeaderCard({ unit, templateItems, onAssign }) {
     <Card>
       <BadgeRow>
         <StageBadge stage={unit.stage} hasIcon />
-        <RecordSyncBadge recordId={unit.stageEvents.at(-1).id} />
         <Text variant="caption" isSecondary>
           {stageText.position(unit.stage)}
         </Text>
+        <RecordSyncBadge recordId={unit.stageEvents.at(-1).id} />
       </BadgeRow>
       <View>
         <Text selectable variant="largeCode">
@@ -75,8 +74,10 @@ export function UnitHeaderCard({ unit, templateItems, onAssign }) {
         <Text isSecondary>{joinDetails(unit.model, formatQuantity(unit.capacityKwh, 'kWh'), unit.sitePosition)}</Text>
       </View>
       <StageProgress unit={unit} />
-      {canAdvance && <Button label={stageText.advance(unit.stage)} onPress={startAdvance} />}
-      <CardActions actions={[checklistAction, ...(unit.archivedAt ? [] : writeActions)]} />
+      <CardActions
+        primaryAction={canAdvance && { label: stageText.advance(unit.stage), onPress: startAdvance }}
+        actions={[checklistAction, ...(unit.archivedAt ? [] : writeActions)]}
+      />
       {sheet}
     </Card>
   );
