@@ -17,8 +17,9 @@ function hasLines(text, lines) {
   return `\n${text}\n`.includes(`\n${lines}\n`);
 }
 
-function removeLines(text, lines) {
-  return `\n${text}\n`.replace(`\n${lines}\n`, '\n').trim();
+/** Replaces the first run of whole lines in `text` that equals `lines`. A null `newLines` removes it. */
+export function replaceNoteLines(text, lines, newLines) {
+  return `\n${text}\n`.replace(`\n${lines}\n`, () => (newLines ? `\n${newLines}\n` : '\n')).trim();
 }
 
 /** Marks the notes that `editedText` lacks as replaced. The edit supersedes the current notes of its own author. */
@@ -41,7 +42,7 @@ export function applyNoteUpdate(entry, note, attribution) {
   const keptNotes = isStale ? oldNotes : getNotesKeptByEdit(oldNotes, sentText, attribution.byUserId);
 
   // The app sends the whole text, including the words that already have an author.
-  const text = keptNotes.map((keptNote) => keptNote.text).reduce(removeLines, sentText);
+  const text = keptNotes.reduce((remainder, keptNote) => replaceNoteLines(remainder, keptNote.text, null), sentText);
   if (!text) return { note: isStale ? entry.note : note, notes: keptNotes };
 
   const notes = [...keptNotes, { text, isReplaced: false, ...attribution }];

@@ -6,6 +6,7 @@ import { expectApiError, expectFieldError, getIds } from './support/assertions.j
 import { JPEG_FILE } from './support/files.js';
 import { listAllItems } from './support/requests.js';
 import { createTestContext, UNKNOWN_ID } from './support/testContext.js';
+import { getPastTime } from './support/times.js';
 
 const { managerClient, warehouseClient, engineerClient, ...fixtures } = await createTestContext();
 const { assignUnit, completeChecklist, completeItem, getUnit, listTemplateItems, queryRows, seedUnit } = fixtures;
@@ -66,12 +67,19 @@ describe('entries', () => {
     ]);
   });
 
-  test('lists in stage and item order across pages, and filters by stage', async () => {
+  test('lists in stage and item order across pages', async () => {
     const unit = await seedAssignedUnit();
     const items = [...(await listTemplateItems('InTransit')), tickItem];
     for (const item of items.toReversed()) await completeItem(unit, item);
 
     expect((await listEntries(unit, { limit: 1 })).map(({ itemId }) => itemId)).toEqual(getIds(items));
+  });
+
+  test('filters the list by stage', async () => {
+    const unit = await seedAssignedUnit();
+    const [otherItem] = await listTemplateItems('InTransit');
+    for (const item of [otherItem, tickItem]) await completeItem(unit, item);
+
     expect(await listEntries(unit, { stage: 'DcInstallation' })).toMatchObject([{ itemId: tickItem.id }]);
   });
 
@@ -196,8 +204,6 @@ describe('not applicable', () => {
 });
 
 describe('work that syncs after a checklist reset', () => {
-  const getPastTime = (minuteCount) => new Date(Date.now() - minuteCount * 60_000).toISOString();
-
   async function resetChecklist(unit) {
     await managerClient.post(`/units/${unit.id}/revert`, { fromStage: unit.stage, note: 'Redo', resetChecklist: true });
     return unit;

@@ -18,6 +18,16 @@ export async function insertAuditRecords(transaction, user, records) {
       AS record (action text, "recordId" uuid, "unitId" uuid, subject text, "oldValues" jsonb, "newValues" jsonb)`);
 }
 
+/** Returns the changes to one record, oldest first. `unitId` is omitted for a record that belongs to no unit. */
+export function listRecordChanges(database, { unitId, recordId }) {
+  return database.queryRows(sql`
+    SELECT old_values AS "oldValues", new_values AS "newValues", by_user_id AS "byUserId",
+           to_iso_time(recorded_at) AS "recordedAt"
+    FROM audit_records
+    WHERE ${unitId ? sql`unit_id = ${unitId}` : sql`unit_id IS NULL`} AND record_id = ${recordId}
+    ORDER BY id`);
+}
+
 async function listAuditRecords(database, condition, { cursor, limit }) {
   const rows = await database.queryRows(sql`
     SELECT id, action, record_id AS "recordId", subject, old_values AS "oldValues", new_values AS "newValues",

@@ -7,7 +7,7 @@ import { listChecklistResets, listSupersededEntries } from './queries.js';
  * gets that reset's `supersededAt`, and as `entry` the one that the reset superseded, if any.
  */
 export async function applyChecklistResets(database, changes) {
-  const unitIds = changes.filter(({ update }) => isDoneBefore(update, Date.now())).map(({ unit }) => unit.id);
+  const unitIds = changes.filter(({ update }) => isDoneBefore(update, new Date())).map(({ unit }) => unit.id);
   const resets = unitIds.length > 0 ? await listChecklistResets(database, unitIds) : [];
   if (resets.length === 0) return changes;
 
@@ -15,8 +15,7 @@ export async function applyChecklistResets(database, changes) {
   return changes.map((change) => {
     const { unit, templateItem, update } = change;
     const reset = resets.find(
-      ({ unitId, stage, at }) =>
-        unitId === unit.id && stage === templateItem.stage && isDoneBefore(update, Date.parse(at)),
+      ({ unitId, stage, at }) => unitId === unit.id && stage === templateItem.stage && isDoneBefore(update, at),
     );
     if (!reset) return change;
 

@@ -5,6 +5,7 @@ import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { getTemplateItem } from '../templates/service.js';
 import { getReadableUnit, lockWritableUnit, markUnitsUpdated } from '../units/access.js';
+import { rebaseLateChange } from './lateUpdates.js';
 import { findCurrentEntry, insertReading, listEntryPage, supersedeCurrentEntries, upsertEntries } from './queries.js';
 import { applyChecklistResets } from './resets.js';
 
@@ -42,11 +43,12 @@ export async function saveEntryChanges(transaction, { user, changes }) {
 
 /** Stores the entry whichever stage the unit is at, so that evidence that syncs late is kept. */
 export async function updateEntry(transaction, { user, unitId, itemId, readingId = randomUUID(), ...fields }) {
-  const unit = await lockWritableUnit(transaction, { user, unitId });
+  const unit = await lockWritableUnit(transaction, { user, unitId, evidenceAt: fields.at });
   const templateItem = await getTemplateItem(transaction, itemId);
   const entry = await findCurrentEntry(transaction, { unitId, itemId });
   const update = { ...fields, readingId };
-  const [change] = await applyChecklistResets(transaction, [{ unit, templateItem, entry, update }]);
+  const [sentChange] = await applyChecklistResets(transaction, [{ unit, templateItem, entry, update }]);
+  const change = await rebaseLateChange(transaction, user, sentChange);
   const refusal = findEntryUpdateRefusal({ user, ...change });
   if (refusal) throw refusal;
 
