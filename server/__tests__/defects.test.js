@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { countStatuses, expectApiError, expectFieldError } from './support/assertions.js';
 import { sendConcurrently } from './support/requests.js';
 import { createTestContext, UNKNOWN_ID } from './support/testContext.js';
+import { getPastTime } from './support/times.js';
 
 const WORK_TIME = '2026-03-01T08:00:00.000Z';
 
@@ -89,6 +90,27 @@ describe('status changes', () => {
     expectApiError(await resolveDefect(defect), 409, 'DEFECT_STATUS_CONFLICT');
   });
 
+  test('stores a resolution from before the closing, and leaves the defect closed', async () => {
+    const defect = await createDefect(await seedAssignedUnit());
+    await closeDefect(defect);
+
+    const { body } = await resolveDefect(defect, { at: getPastTime(60) });
+
+    expect(body).toMatchObject({
+      status: 'Closed',
+      resolutionNote: 'Door replaced',
+      resolvedBy: engineerClient.user.id,
+    });
+  });
+
+  test("returns 409 for an earlier resolution of a closed defect that has another user's", async () => {
+    const defect = await createDefect(await seedAssignedUnit());
+    await managerClient.post(`/defects/${defect.id}/resolve`, { note: 'Dent removed' });
+    await closeDefect(defect);
+
+    expectApiError(await resolveDefect(defect, { at: getPastTime(60) }), 409, 'DEFECT_STATUS_CONFLICT');
+  });
+
   test('reopening restores the defect as it was reported', async () => {
     const defect = await createDefect(await seedAssignedUnit());
     await resolveDefect(defect);
@@ -105,7 +127,7 @@ describe('status changes', () => {
     await closeDefect(defect);
     await reopenDefect(defect);
 
-    const response = await resolveDefect(defect, { at: new Date(Date.now() - minuteCount * 60_000) });
+    const response = await resolveDefect(defect, { at: getPastTime(minuteCount) });
 
     expect(response.status).toBe(expectedStatus);
   });

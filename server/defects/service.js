@@ -17,24 +17,24 @@ async function recordDefectChange(transaction, { user, action, unit, oldDefect, 
 }
 
 /** Locks the defect's unit, and returns it with the defect as read under that lock. */
-export async function lockDefect(transaction, { user, defectId }) {
+export async function lockDefect(transaction, { user, defectId, evidenceAt }) {
   const unlockedDefect = await findDefect(transaction, defectId);
   if (!unlockedDefect) throw new ApiError('DEFECT_NOT_FOUND');
 
-  const unit = await lockWritableUnit(transaction, { user, unitId: unlockedDefect.unitId });
+  const unit = await lockWritableUnit(transaction, { user, unitId: unlockedDefect.unitId, evidenceAt });
   return { unit, defect: await findDefect(transaction, defectId) };
 }
 
 export async function reportDefect(transaction, { user, id = randomUUID(), unitId, ...fields }) {
-  const unit = await lockWritableUnit(transaction, { user, unitId });
+  const unit = await lockWritableUnit(transaction, { user, unitId, evidenceAt: fields.at });
   const newDefect = await insertDefect(transaction, { ...fields, id, unitId, reportedBy: user.id });
   await recordDefectChange(transaction, { user, action: 'defect.report', unit, oldDefect: {}, newDefect });
   return newDefect;
 }
 
 /** `unit` and `defect` are the result of `lockDefect`. */
-async function changeDefectStatus(transaction, { user, unit, defect: oldDefect }, changes) {
-  if (!canChangeDefectStatus(oldDefect, changes.status)) throw new ApiError('DEFECT_STATUS_CONFLICT');
+async function updateDefect(transaction, { user, unit, defect: oldDefect }, changes) {
+  if (changes.status && !canChangeDefectStatus(oldDefect, changes.status)) throw new ApiError('DEFECT_STATUS_CONFLICT');
 
   const newDefect = await updateDefectRow(transaction, { ...oldDefect, ...changes });
   await recordDefectChange(transaction, { user, action: 'defect.update', unit, oldDefect, newDefect });
@@ -42,26 +42,30 @@ async function changeDefectStatus(transaction, { user, unit, defect: oldDefect }
 }
 
 export async function resolveDefect(transaction, { user, defectId, note, at }) {
-  const { unit, defect } = await lockDefect(transaction, { user, defectId });
+  const { unit, defect } = await lockDefect(transaction, { user, defectId, evidenceAt: at });
   const reopening = await findLastReopening(transaction, defect);
-  if (reopening && isDoneBefore({ at }, reopening.recordedAt.getTime())) {
+  if (reopening && isDoneBefore({ at }, reopening.recordedAt)) {
     throw new ApiError('DEFECT_STATUS_CONFLICT', {
       message: 'A manager has reopened this defect since you resolved it',
     });
   }
-  const changes = { status: 'Resolved', resolutionNote: note, resolvedBy: user.id, resolvedAt: at };
-  return changeDefectStatus(transaction, { user, unit, defect }, changes);
+
+  const resolution = { resolutionNote: note, resolvedBy: user.id, resolvedAt: at };
+  // A defect that was closed while its only resolution was queued gains that resolution, and stays closed.
+  const isClosedSince = defect.closedAt && !defect.resolvedBy && isDoneBefore({ at }, defect.closedAt);
+  const changes = isClosedSince ? resolution : { ...resolution, status: 'Resolved' };
+  return updateDefect(transaction, { user, unit, defect }, changes);
 }
 
 export async function closeDefect(transaction, { user, defectId }) {
   const { unit, defect } = await lockDefect(transaction, { user, defectId });
   const changes = { status: 'Closed', closedBy: user.id, closedAt: new Date() };
-  return changeDefectStatus(transaction, { user, unit, defect }, changes);
+  return updateDefect(transaction, { user, unit, defect }, changes);
 }
 
 /** The audit trail keeps the resolution that this clears. */
 export async function reopenDefect(transaction, { user, defectId }) {
   const { unit, defect } = await lockDefect(transaction, { user, defectId });
   const clearedFields = { resolutionNote: null, resolvedBy: null, resolvedAt: null, closedBy: null, closedAt: null };
-  return changeDefectStatus(transaction, { user, unit, defect }, { ...clearedFields, status: 'Open' });
+  return updateDefect(transaction, { user, unit, defect }, { ...clearedFields, status: 'Open' });
 }

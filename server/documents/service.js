@@ -10,7 +10,7 @@ import {
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
 import { storeFile } from '../files/service.js';
-import { getReadableUnit, markUnitsUpdated } from '../units/access.js';
+import { assertUnitWritable, getReadableUnit, markUnitsUpdated } from '../units/access.js';
 import { lockUnits } from '../units/queries.js';
 import {
   findUnitDocument,
@@ -82,8 +82,7 @@ export async function uploadDocument(transaction, { user, unitId, ...fields }, {
 
   const lockedUnits = await lockUnits(transaction, unitIds);
   const requestedUnit = lockedUnits.find(({ id }) => id === unitId);
-  const refusal = findUnitWriteRefusal(user, requestedUnit);
-  if (refusal) throw refusal;
+  assertUnitWritable(user, requestedUnit, fields.at);
 
   const otherUnits = lockedUnits.filter((unit) => unit !== requestedUnit && !findUnitWriteRefusal(user, unit));
   return attachDocument(transaction, { ...fields, user, units: [requestedUnit, ...otherUnits] }, mediaStore);

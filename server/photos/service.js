@@ -26,7 +26,7 @@ export async function addChecklistPhoto(transaction, { user, id, unitId, itemId,
 }
 
 export async function addDefectPhoto(transaction, { user, id, defectId, at, file }, { mediaStore }) {
-  const { unit, defect } = await lockDefect(transaction, { user, defectId });
+  const { unit, defect } = await lockDefect(transaction, { user, defectId, evidenceAt: at });
   await markUnitsUpdated(transaction, [unit]);
   const photo = { user, id, unitId: unit.id, defectId, subject: defect.description, at, file };
   return storePhoto(transaction, photo, mediaStore);

@@ -1,6 +1,7 @@
 // The first and last step of every service that touches a unit's record: the scope check, and the change notification.
 import { ApiError, canAccessUnit, findUnitWriteRefusal } from '@cellhaul/domain';
 import { createUnitEvent } from '../events/events.js';
+import { isDoneBefore } from '../workTime.js';
 import { findUnit, lockUnits, updateUnitTimestamps } from './queries.js';
 
 export function assertUnitAccess(user, unit) {
@@ -14,11 +15,18 @@ export async function getReadableUnit(database, { user, unitId }) {
   return unit;
 }
 
-/** The row lock serializes concurrent writes to the unit's record until the transaction ends. */
-export async function lockWritableUnit(transaction, { user, unitId }) {
-  const [unit] = await lockUnits(transaction, [unitId]);
+/** A write that adds evidence passes its time as `evidenceAt`. An archived unit accepts evidence from before. */
+export function assertUnitWritable(user, unit, evidenceAt) {
   const refusal = findUnitWriteRefusal(user, unit);
-  if (refusal) throw refusal;
+  const isEarlierEvidence =
+    refusal?.code === 'UNIT_ARCHIVED' && evidenceAt && isDoneBefore({ at: evidenceAt }, unit.archivedAt);
+  if (refusal && !isEarlierEvidence) throw refusal;
+}
+
+/** The row lock serializes concurrent writes to the unit's record until the transaction ends. */
+export async function lockWritableUnit(transaction, { user, unitId, evidenceAt }) {
+  const [unit] = await lockUnits(transaction, [unitId]);
+  assertUnitWritable(user, unit, evidenceAt);
   return unit;
 }
 
