@@ -1,7 +1,8 @@
 // Tests recording which of a shipment's units were received.
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { expectApiError, expectFieldError, getIds } from './support/assertions.js';
-import { createTestContext } from './support/testContext.js';
+import { createTestContext, UNKNOWN_ID } from './support/testContext.js';
+import { getPastTime } from './support/times.js';
 
 const { warehouseClient, engineerClient, ...fixtures } = await createTestContext();
 const { archiveUnit, assignUnit, createShipment, getShipment, seedUnit, seedUnits } = fixtures;
@@ -53,6 +54,18 @@ test('returns 400 for a unit that is not in the shipment, and stores nothing', a
   expect((await getShipment(shipment.id)).receipts).toEqual([]);
 });
 
+test('returns 400 for an unknown unit', async () => {
+  expectFieldError(await addReceipt(warehouseClient, await createShipment(), [{ id: UNKNOWN_ID }]), 'receivedUnitIds');
+});
+
+test("returns 403 for a late receipt that names a unit outside the shipment and the engineer's scope", async () => {
+  const shipment = await createShipment({ units: [await seedUnit({ engineerId })] });
+
+  const response = await addReceipt(engineerClient, shipment, [await seedUnit()], { at: getPastTime(60) });
+
+  expectApiError(response, 403, 'UNIT_NOT_ASSIGNED');
+});
+
 test('returns 403 for a unit that was reassigned meanwhile', async () => {
   const units = await seedUnits(2, { engineerId });
   const shipment = await createShipment({ units, statuses: ['InTransit'] });
@@ -87,3 +100,61 @@ test.each([[['InTransit']], [['InTransit', 'Delivered']]])(
     });
   },
 );
+
+describe('a receipt that syncs after the unit list has changed', () => {
+  const at = getPastTime(60);
+
+  test.each([
+    ['removed from', (shipment, unit) => warehouseClient.delete(`/shipments/${shipment.id}/units/${unit.id}`)],
+    ['archived in', (_shipment, unit) => archiveUnit(unit)],
+  ])('lists a scanned unit that was %s the Planned shipment as unexpected', async (_description, removeUnit) => {
+    const units = await seedUnits(2, { engineerId });
+    const shipment = await createShipment({ units });
+    await removeUnit(shipment, units[1]);
+
+    const { body } = await addReceipt(engineerClient, shipment, units, { at });
+
+    expect(body).toMatchObject({ receivedUnitIds: [units[0].id], unexpectedCodes: [units[1].serial] });
+  });
+
+  async function createShipmentWithLaterAssignment() {
+    const units = [await seedUnit({ engineerId }), await seedUnit()];
+    const shipment = await createShipment({ units, statuses: ['InTransit'] });
+    await assignUnit(units[1], engineerId);
+    return { shipment, units };
+  }
+
+  test('does not mark a unit that was assigned to the engineer since as missing', async () => {
+    const { shipment, units } = await createShipmentWithLaterAssignment();
+
+    const { body } = await addReceipt(engineerClient, shipment, [], { at });
+
+    expect(body.missingUnitIds).toEqual([units[0].id]);
+  });
+
+  test('marks a unit that was assigned since as missing for a role that reads all units', async () => {
+    const { shipment, units } = await createShipmentWithLaterAssignment();
+
+    expect((await addReceipt(warehouseClient, shipment, [], { at })).body.missingUnitIds).toEqual(getIds(units));
+  });
+
+  test('marks a unit that was scanned as unexpected, and is now listed, as received', async () => {
+    const { shipment, units } = await createShipmentWithLaterAssignment();
+
+    const { body } = await addReceipt(engineerClient, shipment, [units[0]], { at, unexpectedCodes: [units[1].serial] });
+
+    expect(body).toMatchObject({ receivedUnitIds: getIds(units), missingUnitIds: [], unexpectedCodes: [] });
+  });
+});
+
+test("keeps the code of another engineer's unit in the shipment as unexpected", async () => {
+  const units = [await seedUnit({ engineerId }), await seedUnit()];
+  const shipment = await createShipment({ units });
+  const unexpectedCodes = [units[1].serial];
+
+  await addReceipt(engineerClient, shipment, [units[0]], { unexpectedCodes });
+
+  expect((await getShipment(shipment.id)).receipts).toMatchObject([
+    { receivedUnitIds: [units[0].id], unexpectedCodes },
+  ]);
+});

@@ -6,11 +6,12 @@ import { countStatuses, expectApiError, getIds } from './support/assertions.js';
 import { getSuccessBody } from './support/fixtures.js';
 import { sendConcurrently } from './support/requests.js';
 import { createTestContext } from './support/testContext.js';
+import { getPastTime } from './support/times.js';
 
 const EARLIER_TIME = '2026-03-01T08:00:00.000Z';
 const LATER_TIME = '2026-03-20T08:00:00.000Z';
 
-const { operationsClient, warehouseClient, ...fixtures } = await createTestContext();
+const { managerClient, operationsClient, warehouseClient, ...fixtures } = await createTestContext();
 const { createShipment, getShipment, getUnit, queryRows, seedUnit, seedUnits } = fixtures;
 
 const changeStatus = (shipment, status) => operationsClient.post(`/shipments/${shipment.id}/status`, { status });
@@ -192,6 +193,22 @@ describe('checkpoints', () => {
     expect(response).toMatchObject({ status: 201, body: { status: null } });
     expect(await getShipment(shipment.id)).toMatchObject({ status: shipment.status, checkpoints: [response.body] });
   });
+
+  test.each([
+    [60, ['Packed', 'InTransit']],
+    [0, ['InTransit', 'InTransit']],
+  ])(
+    'a checkpoint from %d minutes before the revert of the first unit gives the stages %j',
+    async (minuteCount, expectedStages) => {
+      const units = [await seedUnit({ stage: 'InTransit' }), await seedUnit({ stage: 'Packed' })];
+      const shipment = await createShipment({ units });
+      await managerClient.post(`/units/${units[0].id}/revert`, { fromStage: 'InTransit', note: 'Left behind' });
+
+      await addCheckpoint(shipment, { at: getPastTime(minuteCount) });
+
+      expect(await getUnitStages(shipment)).toEqual(expectedStages);
+    },
+  );
 
   test('leaves an empty shipment Planned', async () => {
     const shipment = await createShipment();

@@ -11,8 +11,9 @@ import {
 } from '@cellhaul/domain';
 import { createPageSchema, sequenceSortKeySchema } from '../database/pagination.js';
 import { listShipments } from './queries.js';
+import { addReceipt } from './receipts.js';
 import { addShipmentUnits, createShipment, getShipmentDetail, removeShipmentUnit, updateShipment } from './service.js';
-import { addCheckpoint, addReceipt, changeShipmentStatus } from './transit.js';
+import { addCheckpoint, changeShipmentStatus } from './transit.js';
 
 export const shipmentRoutes = [
   {

@@ -1,24 +1,18 @@
-// Records a shipment's status changes, checkpoints and receipts.
+// Records a shipment's status changes and checkpoints.
 import { randomUUID } from 'node:crypto';
 import {
-  createFieldError,
   findStatusChangeRefusal,
   getCheckpointStatus,
   getStatusChangeEffect,
   isShipmentActive,
 } from '@cellhaul/domain';
+import { listLastReverts } from '../stages/queries.js';
 import { changeUnitStages } from '../stages/service.js';
-import { addUnitUpdateEvents, assertUnitAccess } from '../units/access.js';
+import { addUnitUpdateEvents } from '../units/access.js';
 import { lockUnits, updateUnitShipments } from '../units/queries.js';
+import { omitUnitsChangedSince } from '../workTime.js';
 import { getShipment, lockShipment, markShipmentUpdated } from './access.js';
-import { findReceipt } from './detailQueries.js';
-import {
-  insertCheckpoint,
-  insertReceipt,
-  insertStatusChange,
-  listCarriedUnits,
-  listShipmentMembers,
-} from './queries.js';
+import { insertCheckpoint, insertStatusChange, listShipmentMembers } from './queries.js';
 import { getOpenItemIdsByUnitId } from './service.js';
 
 async function lockShipmentUnits(transaction, shipmentId) {
@@ -27,6 +21,13 @@ async function lockShipmentUnits(transaction, shipmentId) {
   const units = await lockUnits(transaction, memberIds);
   // A unit can have been archived while this transaction waited for its lock.
   return units.filter((unit) => unit.shipmentId === shipmentId);
+}
+
+/** A checkpoint that syncs late must not undo a manager's later revert. */
+async function omitLaterReverts(database, units, at) {
+  const unitIds = units.filter(({ revertCount }) => revertCount > 0).map(({ id }) => id);
+  if (unitIds.length === 0) return units;
+  return omitUnitsChangedSince({ at }, units, await listLastReverts(database, unitIds));
 }
 
 /** The move records a physical fact, so an open checklist does not stop it; the stage event stores the open count. */
@@ -38,7 +39,7 @@ async function applyStatusChange(transaction, { user, shipmentId, status, at }) 
     return;
   }
 
-  const { movedUnits, toStage } = getStatusChangeEffect(units, status);
+  const { movedUnits, toStage } = getStatusChangeEffect(await omitLaterReverts(transaction, units, at), status);
   const openItemIdsByUnitId = await getOpenItemIdsByUnitId(transaction, movedUnits);
   const changes = movedUnits.map(({ id, stage }) => ({
     unitId: id,
@@ -67,22 +68,4 @@ export async function addCheckpoint(transaction, { user, id = randomUUID(), ship
 
   await markShipmentUpdated(transaction, shipmentId, 'shipment:checkpoint');
   return insertCheckpoint(transaction, { ...fields, id, shipmentId, status, byUserId: user.id });
-}
-
-/** A unit that was archived since the scan passes, so that it cannot keep a queued receipt from syncing. */
-async function assertReceivedUnits(transaction, { user, shipmentId, unitIds }) {
-  const units = await listCarriedUnits(transaction, { shipmentId, unitIds });
-  if (units.length < unitIds.length) {
-    throw createFieldError({ receivedUnitIds: "One of the received units isn't in this shipment" });
-  }
-  for (const unit of units) assertUnitAccess(user, unit);
-}
-
-export async function addReceipt(transaction, { user, id = randomUUID(), shipmentId, ...fields }) {
-  await lockShipment(transaction, { user, shipmentId });
-  await assertReceivedUnits(transaction, { user, shipmentId, unitIds: fields.receivedUnitIds });
-
-  await insertReceipt(transaction, { ...fields, user, id, shipmentId });
-  await markShipmentUpdated(transaction, shipmentId);
-  return findReceipt(transaction, { user, receiptId: id });
 }

@@ -16,6 +16,14 @@ export function selectStageEvents(unitId) {
     ORDER BY sequence`;
 }
 
+/** Returns `{ unitId, at }` for the last revert of each of `unitIds` that has one. */
+export function listLastReverts(database, unitIds) {
+  return database.queryRows(sql`
+    SELECT unit_id AS "unitId", max(recorded_at) AS at FROM stage_events
+    WHERE unit_id = ANY(${unitIds}) AND to_stage < from_stage
+    GROUP BY unit_id`);
+}
+
 /**
  * Returns what the advance rules read: `units`, each with its open `defects` and the `checklistEntries` of `stages`,
  * and the `templateItems` of `stages`. `stages` defaults to the stages that the units are at.
