@@ -191,12 +191,12 @@ describe('after a template edit', () => {
 });
 
 describe('refusals', () => {
-  test('a role that moves units neither into nor out of the stage', () => {
+  test('refuses a role that moves units neither into nor out of the stage', () => {
     expect(findRefusalCode({ user: buildUser('warehouse'), update: { done: true } })).toBe('CHECKLIST_FORBIDDEN');
   });
 
   test.each([{ allowsNotApplicable: false }, { photoRequired: true }])(
-    '"not applicable" on an item with %j',
+    'refuses "not applicable" on an item with %j',
     (fields) => {
       const request = { templateItem: { ...item, ...fields }, update: { notApplicableReason: 'Not fitted' } };
 
@@ -204,11 +204,11 @@ describe('refusals', () => {
     },
   );
 
-  test('a reading for an item without a measurement', () => {
+  test('refuses a reading for an item without a measurement', () => {
     expect(findRefusalCode({ templateItem: buildTemplateItem(), update: { measuredValue: 0 } })).toBe('INVALID_INPUT');
   });
 
-  test('removing a reading', () => {
+  test('refuses removing a reading', () => {
     expect(findRefusalCode({ entry: createEntry({ measuredValue: 0 }), update: { measuredValue: null } })).toBe(
       'READING_PERMANENT',
     );
@@ -219,7 +219,7 @@ describe('refusals', () => {
     [{ done: true }, { notApplicableReason: 'Not fitted' }],
     [{ note: 'Scratched' }, { note: null }],
     [{ notApplicableReason: 'Not fitted' }, { notApplicableReason: null }],
-  ])('changing %j by %j, only once the unit has left the stage', (fields, update) => {
+  ])('refuses changing %j by %j, only once the unit has left the stage', (fields, update) => {
     const entry = buildEntry(item, fields);
 
     expect(findRefusalCode({ entry, update })).toBeUndefined();

@@ -23,9 +23,9 @@ function verifyCode({ email }, code) {
   return anonymousClient.post('/auth/verify', { email, code });
 }
 
-function sendWrongCodes(user, validCode, guessCount) {
+function sendWrongCodes(user, validCode, attemptCount) {
   const wrongCode = validCode === '000000' ? '000001' : '000000';
-  return sendConcurrently(guessCount, () => verifyCode(user, wrongCode));
+  return sendConcurrently(attemptCount, () => verifyCode(user, wrongCode));
 }
 
 function backdateSignInState(user, interval) {

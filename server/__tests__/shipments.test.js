@@ -171,17 +171,25 @@ describe('adding and removing units', () => {
 });
 
 describe('reading', () => {
-  test('lists the newest first across pages, and filters by search and status', async () => {
+  describe('the list', async () => {
     const oldShipment = await createShipment({ reference: 'TILBURY-1' });
     const cancelledShipment = await createShipment({ origin: 'Tilbury', statuses: ['Cancelled'] });
     const newShipment = await createShipment({ destination: 'Port of Tilbury' });
     const listIds = async (query) => getIds(await listAllItems(warehouseClient, '/shipments', query));
 
-    expect(await listIds({ search: 'tilbury', limit: 2 })).toEqual(
-      getIds([newShipment, cancelledShipment, oldShipment]),
-    );
-    expect(await listIds({ search: 'tilbury', status: 'Cancelled' })).toEqual([cancelledShipment.id]);
-    expect(await listIds({ search: 't_lbury' })).toEqual([]);
+    test('has matches of reference, origin and destination newest first, across pages', async () => {
+      expect(await listIds({ search: 'tilbury', limit: 2 })).toEqual(
+        getIds([newShipment, cancelledShipment, oldShipment]),
+      );
+    });
+
+    test('filters by status', async () => {
+      expect(await listIds({ search: 'tilbury', status: 'Cancelled' })).toEqual([cancelledShipment.id]);
+    });
+
+    test('matches a LIKE wildcard in search literally', async () => {
+      expect(await listIds({ search: 't_lbury' })).toEqual([]);
+    });
   });
 
   test("returns each unit's open items and blocking defect for the confirmation", async () => {

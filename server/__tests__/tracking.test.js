@@ -46,8 +46,11 @@ describe('positions', () => {
   });
 
   test("replaces a future capturedAt with the server's time", async () => {
+    const startTimeMs = Date.now();
+
     const { body } = await addPosition(await createShipment(), { capturedAt: '2999-01-01T00:00:00Z' });
 
+    expect(Date.parse(body.capturedAt)).toBeGreaterThanOrEqual(startTimeMs);
     expect(Date.parse(body.capturedAt)).toBeLessThanOrEqual(Date.now());
   });
 

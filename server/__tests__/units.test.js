@@ -199,7 +199,7 @@ describe('assignment', () => {
 });
 
 describe('archiving', () => {
-  test('needs a reason', async () => {
+  test('returns 400 without a reason', async () => {
     const unit = await seedUnit();
 
     expectFieldError(await managerClient.post(`/units/${unit.id}/archive`, { reason: ' ' }), 'reason');
@@ -224,13 +224,18 @@ describe('archiving', () => {
     }
   });
 
-  test('keeps the history readable and refuses further changes', async () => {
+  test('keeps the history readable', async () => {
     const unit = await archiveUnit(await seedUnit({ stage: 'Packed' }));
 
     expect(await getUnit(unit.id)).toMatchObject({
       archiveReason: 'Registered by mistake',
       stageEvents: { length: 2 },
     });
+  });
+
+  test('returns 409 for an edit of an archived unit', async () => {
+    const unit = await archiveUnit(await seedUnit());
+
     expectApiError(await editUnit(unit, { model: 'Edited' }), 409, 'UNIT_ARCHIVED');
   });
 });

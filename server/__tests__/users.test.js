@@ -51,7 +51,7 @@ describe('reading', () => {
     expect(users.map(({ name }) => name)).toEqual(['Sorted A', 'sorted b', 'sorted b', 'Sorted C']);
   });
 
-  test('lists only active engineers to operations, whatever the filter', async () => {
+  describe('filters', async () => {
     const { user: activeEngineer } = await server.createClient('engineer', { name: 'Crew 1' });
     const { user: inactiveEngineer } = await server.createClient('engineer', { name: 'Crew 2' });
     const { user: manager } = await server.createClient('manager', { name: 'Crew 3' });
@@ -59,11 +59,18 @@ describe('reading', () => {
     const listIds = async (client, filters) =>
       getIds(await listAllItems(client, '/users', { search: 'crew', ...filters }));
 
-    expect(await listIds(operationsClient)).toEqual([activeEngineer.id]);
-    expect(await listIds(operationsClient, { role: 'manager' })).toEqual([]);
-    expect(await listIds(operationsClient, { active: false })).toEqual([]);
-    expect(await listIds(managerClient, { role: 'manager' })).toEqual([manager.id]);
-    expect(await listIds(managerClient, { active: false })).toEqual([inactiveEngineer.id]);
+    test('lists only active engineers to operations, whatever the filter', async () => {
+      expect(await listIds(operationsClient)).toEqual([activeEngineer.id]);
+      expect(await listIds(operationsClient, { role: 'manager' })).toEqual([]);
+      expect(await listIds(operationsClient, { active: false })).toEqual([]);
+    });
+
+    test.each([
+      [{ role: 'manager' }, manager],
+      [{ active: false }, inactiveEngineer],
+    ])('applies %j for a manager', async (filters, expectedUser) => {
+      expect(await listIds(managerClient, filters)).toEqual([expectedUser.id]);
+    });
   });
 
   test('counts the assignments that are neither in operation nor archived', async () => {

@@ -24,7 +24,7 @@ test.each([
   ['no stroke', []],
   ['two taps', [[TOP_LEFT], [BOTTOM_RIGHT]]],
   ['a very short stroke', [[TOP_LEFT, [3, 4]]]],
-])('asks for a signature when the pad holds %s', (_name, strokes) => {
+])('refuses a signature with %s', (_name, strokes) => {
   expect(getStrokesMessage(strokes)).toBe('Sign in the box');
 });
 

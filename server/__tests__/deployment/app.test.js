@@ -35,15 +35,15 @@ test('applies a deactivation to the socket and the next request on another insta
   expect((await instance.connectClient(engineerClient).get('/me')).status).toBe(401);
 });
 
-test('evaluates 5 of 50 concurrent guesses that are spread over two instances', async () => {
+test('evaluates 5 of 50 concurrent sign-in attempts that are spread over two instances', async () => {
   const clients = [server.anonymousClient, (await startInstance(server)).anonymousClient];
   const { email } = (await server.createClient('engineer')).user;
   await server.anonymousClient.post('/auth/code', { email });
   const code = server.mailer.messages.at(-1).text.includes('000000') ? '111111' : '000000';
 
-  const guesses = Array.from({ length: 50 }, (_, index) => clients[index % 2].post('/auth/verify', { email, code }));
+  const attempts = Array.from({ length: 50 }, (_, index) => clients[index % 2].post('/auth/verify', { email, code }));
 
-  const errorCodes = (await Promise.all(guesses)).map(({ body }) => body.code).sort();
+  const errorCodes = (await Promise.all(attempts)).map(({ body }) => body.code).sort();
   expect(errorCodes).toEqual([...Array(5).fill('INVALID_CODE'), ...Array(45).fill('SIGN_IN_LOCKED')]);
 });
 
