@@ -39,23 +39,6 @@ test.each([
 });
 
 test.each([
-  ['gbk', '江苏储能电站'],
-  ['gbk', 'A区'],
-  ['cp1251', 'Уфа'],
-  ['shift_jis', '北海道'],
-])('refuses a %s file with the site %s, and says how to save it', async (encoding, name) => {
-  const bytes = iconv.encode(`Site name,Region\n${name},North`, encoding);
-
-  await expect(parseFile('sites', bytes)).rejects.toThrow(/characters can't be read.* CSV UTF-8/);
-});
-
-test('refuses a UTF-8 file to which a Windows-1252 row was appended', async () => {
-  const bytes = Buffer.concat([Buffer.from('Name,Region\nMünchen,Bayern\n'), iconv.encode('Köln,NRW', 'cp1252')]);
-
-  await expect(parseFile('sites', bytes)).rejects.toThrow(/characters can't be read/);
-});
-
-test.each([
   ['cp1252', 'Conceição'],
   ['cp1252', '“Äänekoski” – 40 °C'],
   ['utf-8', '江苏储能电站'],

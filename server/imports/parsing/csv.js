@@ -9,9 +9,6 @@ import { appendRow, HEADER_SEARCH_ROW_COUNT } from './rows.js';
 const ENCODINGS = ['utf-8', 'cp1252', 'utf-16', 'utf-16-le', 'utf-16-be'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
-// Any bytes decode as Windows-1252. Western text has no undefined byte, no UTF-8 sequence and no run of three accented
-// letters, and has consecutive non-ASCII characters only beside a lower-case letter, as in "Größe".
-const MOJIBAKE = /\ufffd|[ÂÃ][\xa0-\xbf]|[\xa1-\xff]{3}|(?<![a-z\xa1-\uffff])[\xa1-\uffff]{2,}(?![a-z\xa1-\uffff])/;
 // Some programs write ="000731" so that a spreadsheet keeps the leading zeros.
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
@@ -29,12 +26,7 @@ function decodeText(bytes) {
     const message = 'Save the spreadsheet as XLSX or CSV UTF-8, with no password';
     throw new ApiError('UNSUPPORTED_FILE_TYPE', { message });
   }
-  const text = iconv.decode(bytes, encoding);
-  if (encoding === 'Windows-1252' && MOJIBAKE.test(text)) {
-    const message = "Some of this file's characters can't be read. Save the spreadsheet as XLSX or CSV UTF-8.";
-    throw new ApiError('UNREADABLE_SPREADSHEET', { message });
-  }
-  return text;
+  return iconv.decode(bytes, encoding);
 }
 
 /** Returns the delimiter that yields the most known headers. Counting characters fails on titles and decimal commas. */
