@@ -32,7 +32,8 @@ async function applyUnitImport(transaction, planInput) {
       transaction.addEvent(createUnitListEvent([ALL_UNITS_ROOM]));
       return plan;
     } catch (error) {
-      if (error.constraint !== 'unit_codes_pkey' || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      const isCodeConflict = error.constraint === 'unit_codes_pkey' || error.code === 'UNIT_ALREADY_REGISTERED';
+      if (!isCodeConflict || attemptCount === MAX_ATTEMPT_COUNT) throw error;
       await rollBackToSavepoint(transaction);
     }
   }
@@ -53,7 +54,10 @@ export async function importSites(transaction, { spreadsheet, dryRun }) {
   if (!dryRun) await lockImports(transaction);
   const siteIndex = createSiteIndex(await listSiteNames(transaction));
   for (const { fields } of spreadsheet.records) siteIndex.addNewSite(fields);
-  if (!dryRun) await insertSites(transaction, siteIndex.newSites);
+  if (!dryRun) {
+    await insertSites(transaction, siteIndex.newSites);
+    transaction.addEvent(createUnitListEvent([ALL_UNITS_ROOM]));
+  }
 
   const createdCount = siteIndex.newSites.length;
   return createImportResult(spreadsheet, { createdCount, existingCount: spreadsheet.records.length - createdCount });

@@ -1,71 +1,8 @@
 // Decides what an import does with each valid unit row. A dry run and a real run share this plan.
-import {
-  createFieldError,
-  findOtherSerialKey,
-  getCodeKey,
-  hasPermission,
-  indexUnitsByCodeKey,
-  resolveScannedUnit,
-} from '@cellhaul/domain';
-import { listUnitsByCodeKeys } from '../units/queries.js';
-import { getSerialsByCodeKey, listSiteNames } from './queries.js';
+import { createFieldError, hasPermission } from '@cellhaul/domain';
+import { findNewRecords } from './newRecords.js';
+import { listSiteNames } from './queries.js';
 import { createSiteIndex, getNameKey } from './siteIndex.js';
-
-/** Returns the `{ field, codeKey }` under which the unit would be scanned. */
-function listCodes({ serial, qrCode }) {
-  const serialCode = { field: 'serial', codeKey: getCodeKey(serial) };
-  return qrCode ? [serialCode, { field: 'qrCode', codeKey: getCodeKey(qrCode) }] : [serialCode];
-}
-
-function describeCode(field, { serial }) {
-  return field === 'serial' ? `The serial number ${serial}` : 'This label code';
-}
-
-async function indexLabelOwners(database, serialKeys) {
-  return indexUnitsByCodeKey(serialKeys.length > 0 ? await listUnitsByCodeKeys(database, serialKeys) : []);
-}
-
-/** Returns `{ newRecords, existingCount, errors }`. Of the rows that share a serial or label code, the first counts. */
-async function findNewRecords(database, records) {
-  const codesByIndex = records.map(({ fields }) => listCodes(fields));
-  const codeKeys = codesByIndex.flat().map(({ codeKey }) => codeKey);
-  const serialsByCodeKey = await getSerialsByCodeKey(database, codeKeys);
-  const otherSerialKeys = records.map(({ fields }) => findOtherSerialKey(fields));
-  const labelOwnersByCodeKey = await indexLabelOwners(database, otherSerialKeys.filter(Boolean));
-
-  const rowNumbersByCodeKey = new Map();
-  const newRecords = [];
-  const errors = [];
-  for (const [index, record] of records.entries()) {
-    const { rowNumber, fields } = record;
-    const codes = codesByIndex[index];
-    const addError = ({ field }, text) =>
-      errors.push({ rowNumber, field, message: `${describeCode(field, fields)} ${text}` });
-
-    const repeatedCode = codes.find(({ codeKey }) => rowNumbersByCodeKey.has(codeKey));
-    if (repeatedCode) {
-      addError(repeatedCode, `is also in row ${rowNumbersByCodeKey.get(repeatedCode.codeKey)}`);
-      continue;
-    }
-    const usedCode = codes.find(({ codeKey }) => serialsByCodeKey.has(codeKey));
-    const ownerSerial = serialsByCodeKey.get(usedCode?.codeKey);
-    if (usedCode && getCodeKey(ownerSerial) !== getCodeKey(fields.serial)) {
-      addError(usedCode, `already identifies unit ${ownerSerial}`);
-      continue;
-    }
-    const labelOwner = !usedCode && otherSerialKeys[index] && resolveScannedUnit(fields.qrCode, labelOwnersByCodeKey);
-    if (labelOwner) {
-      addError({ field: 'qrCode' }, `already identifies unit ${labelOwner.serial}`);
-      continue;
-    }
-    for (const { codeKey } of codes) rowNumbersByCodeKey.set(codeKey, rowNumber);
-    if (usedCode) continue;
-
-    newRecords.push(record);
-    labelOwnersByCodeKey.set(codes[0].codeKey, { serial: fields.serial, qrCode: fields.qrCode ?? fields.serial });
-  }
-  return { newRecords, existingCount: records.length - newRecords.length - errors.length, errors };
-}
 
 function createAmbiguousSiteError({ rowNumber, fields }, siteCount) {
   const remedy = fields.siteRegion ? ` in ${fields.siteRegion}. Rename one of them.` : ". Add the site's region.";

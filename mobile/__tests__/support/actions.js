@@ -1,11 +1,7 @@
 // Builds the arguments of `queue.enqueueAction`, as the hooks do.
 import { createChecklistAction } from '../../services/queue/actions.js';
 
-export { createAdvanceAction } from '../../services/queue/actions.js';
-
-export function createUnitAction(kind, unit, fields) {
-  return { kind, subject: unit.serial, payload: { unitId: unit.id, ...fields } };
-}
+export { createAdvanceAction, createUnitAction } from '../../services/queue/actions.js';
 
 export function createEntryAction(unit, templateItem, update = { done: true }) {
   return createChecklistAction('updateEntry', unit, templateItem, update);

@@ -131,3 +131,14 @@ test('rejects a label code whose parsed serial is that of a stored unit or an ea
     { rowNumber: 4, field: 'qrCode', message: 'This label code already identifies unit SN-779' },
   ]);
 });
+
+test('rejects a serial that the label of a stored unit or an earlier row states', async () => {
+  await seedUnit({ serial: 'SN-781', qrCode: 'SN:STATED-1' });
+
+  const { body } = await importUnits('Serial,Label code\nSTATED-1,\nSN-782,SN:STATED-2\nSTATED-2,');
+
+  expect(body.errors).toEqual([
+    { rowNumber: 2, field: 'serial', message: 'The serial number STATED-1 is on the label of unit SN-781' },
+    { rowNumber: 4, field: 'serial', message: 'The serial number STATED-2 is on the label of unit SN-782' },
+  ]);
+});
