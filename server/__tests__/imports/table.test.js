@@ -70,6 +70,11 @@ test.each([
   ['the units above the header', ',MWh,MW\nSerial,Capacity,Power\nBX-0001,5,2'],
   ['dashes above the units', 'Serial,Capacity,Power\n---,---,---\n,MWh,MW\nBX-0001,5,2'],
   ['units as headers, below group names', 'Unit,Stored,Output\nSerial,MWh,MW\nBX-0001,5,2'],
+  ['the units in its title', 'Packing list\nAll ratings in MWh and MW\nSerial,Capacity,Power\nBX-0001,5,2'],
+  ['one unit in its title', 'Capacity in MWh\nSerial,Capacity,Power\nBX-0001,5,2000'],
+  ['the units beside a label above it', 'Units:,MWh / MW\nLot 2\nSerial,Capacity,Power\nBX-0001,5,2'],
+  ['a header whose unit overrides the title', 'Ratings in MWh/MW\nSerial,Capacity,Power (kW)\nBX-0001,5,2000'],
+  ["the project's size in its title", 'Bramford 50 MW / 100 MWh\nSerial,Capacity,Power\nBX-0001,5000,2000'],
   ['"w/o" before the unit', 'Serial,Capacity (w/ reserve) (MWh),Power (w/o aux) (kW)\nBX-0001,5,2000'],
   ['"w/o" and no unit', 'Serial,Capacity (w. reserve),Power (w/o aux)\nBX-0001,5000,2000'],
 ])('scales the ratings of a table with %s', async (_description, text) => {

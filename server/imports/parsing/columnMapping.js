@@ -54,6 +54,12 @@ export function isRatingHeader(header) {
   return key !== '' && RATING_WITH_UNIT_PATTERNS.some((pattern) => pattern.test(key));
 }
 
+/** Returns the rating field that `header` names when it has no unit, or undefined. */
+export function findRatingFieldName(header) {
+  const { key } = describeHeader(header);
+  return RATING_FIELD_NAMES.find((fieldName) => HEADER_PATTERNS[fieldName].some((pattern) => pattern.test(key)));
+}
+
 /** Whether `header` names the unit column of `ratingHeader`, as "Capacity unit" does for "Capacity". */
 export function isUnitHeader(header, ratingHeader) {
   const key = getHeaderKey(header);

@@ -14,6 +14,8 @@ const UNIT_PATTERN = new RegExp(
 );
 // "w/", "w/o" and "w." abbreviate "with" and "without".
 const WITH_ABBREVIATION = /^w(\/|\.\s*\p{L})/iu;
+// As in "All ratings in MWh and MW". The unit of a quantity, as in "Bramford 100 MWh", says nothing about the columns.
+const UNIT_STATEMENT = /(?:\bin|\bunits?:|单位:)\s*((?:[kmg]wh?\b[\s,/&]*(?:(?:and|und)\s+)?)+)/gi;
 
 function getFieldName({ watt, hour }) {
   if (!watt) return null;
@@ -46,4 +48,10 @@ export function findRatingUnit(cell) {
 export function isUnitSymbol(cell) {
   const unit = findRatingUnit(cell);
   return unit !== null && !/[\p{L}\p{N}]/u.test(unit.remainder);
+}
+
+/** Returns the units, as `findRatingUnit` does, that `title` states for the table below it. */
+export function listTitleUnits(title) {
+  const statements = [...title.normalize('NFKC').matchAll(UNIT_STATEMENT)];
+  return statements.flatMap(([, unitList]) => unitList.match(/[kmg]wh?/gi)).map(findRatingUnit);
 }

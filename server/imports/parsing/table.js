@@ -1,7 +1,7 @@
 // Finds the table in a sheet: its headers and its data rows, without titles, repeated headers and totals.
 import { ApiError, MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from '@cellhaul/domain';
-import { isRatingHeader } from './columnMapping.js';
-import { findRatingUnit, isUnitSymbol } from './ratingUnits.js';
+import { findRatingFieldName, isRatingHeader } from './columnMapping.js';
+import { findRatingUnit, isUnitSymbol, listTitleUnits } from './ratingUnits.js';
 import { HEADER_SEARCH_ROW_COUNT, isFilled } from './rows.js';
 
 const TOTALS_LABEL = /^((grand |sub-?)?totals?|summe|gesamt|合计|总计):?$/i;
@@ -52,9 +52,15 @@ function isUnitsRow({ cells }, { kind, headerCells }) {
   return hasRatingUnits({ cells }, headerCells) || unitCount > cells.filter(hasDigit).length;
 }
 
-function findUnitCells({ kind, headerRow, rowAbove, rowBelow }) {
+/** Returns the unit of each column, from a row of units beside the header or else from a title. */
+function findUnitCells({ kind, headerRow, rowsAbove, rowBelow }) {
   if (rowBelow && isUnitsRow(rowBelow, { kind, headerCells: headerRow.cells })) return rowBelow.cells;
-  return rowAbove && hasRatingUnits(rowAbove, headerRow.cells) ? rowAbove.cells : [];
+  const rowAbove = rowsAbove.at(-1);
+  if (rowAbove && hasRatingUnits(rowAbove, headerRow.cells)) return rowAbove.cells;
+
+  const titleUnits = rowsAbove.flatMap(({ cells }) => listTitleUnits(cells.map(toHeader).join(' ')));
+  const fieldNames = headerRow.cells.map((cell) => findRatingFieldName(toHeader(cell)));
+  return fieldNames.map((fieldName) => titleUnits.find((unit) => unit.fieldName === fieldName)?.symbol ?? '');
 }
 
 /** Whether the row has no letter or digit, like a line of dashes under the header. */
@@ -135,7 +141,7 @@ export function findTable(sheetRows, { kind, scoreHeaderRow }) {
   const firstIndex = rows.indexOf(firstRow);
   const headerRow = isHeader ? firstRow : { cells: [] };
   const bodyRows = rows.slice(isHeader ? firstIndex + 1 : firstIndex);
-  const unitCells = findUnitCells({ kind, headerRow, rowAbove: rows[firstIndex - 1], rowBelow: bodyRows[0] });
+  const unitCells = findUnitCells({ kind, headerRow, rowsAbove: rows.slice(0, firstIndex), rowBelow: bodyRows[0] });
   assertSingleTable(rows, { headerRow, unitCells, scoreHeaderRow });
 
   const dataRows = bodyRows.filter(
