@@ -10,6 +10,7 @@ import {
   createTextSchema,
   optionalNoteSchema,
   stageSchema,
+  timeSchema,
   workTimeSchema,
 } from './fields.js';
 
@@ -17,7 +18,12 @@ const MAX_READING = 1e12;
 const MAX_ITEM_TEXT_LENGTH = 500;
 const MAX_UNIT_SYMBOL_LENGTH = 20;
 
-const entryKeyFields = { unitId: createIdSchema('unit'), itemId: createIdSchema('checklist item') };
+const entryKeyFields = {
+  unitId: createIdSchema('unit'),
+  itemId: createIdSchema('checklist item'),
+  // The `updatedAt` of the item as the user saw it.
+  itemUpdatedAt: timeSchema.optional(),
+};
 const unitSymbolSchema = createTextSchema('unit of measurement', MAX_UNIT_SYMBOL_LENGTH);
 
 export const readingSchema = createNumberSchema('reading', -MAX_READING, MAX_READING);

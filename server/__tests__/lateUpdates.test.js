@@ -98,3 +98,32 @@ describe('after a template edit', () => {
     expect((await sendLateUpdate(key, { note: 'Started' })).item.photoRequired).toBe(true);
   });
 });
+
+describe('from a phone that has not received a template edit', () => {
+  /** Returns the entry key with the `itemUpdatedAt` of a first edit, which `changes` then follow. */
+  async function createOutdatedKey(changes) {
+    const key = await createEntryKey({ measurement: MEASUREMENT });
+    const { updatedAt } = await editItem(key, { text: 'Shown' });
+    await editItem(key, changes);
+    return { ...key, itemUpdatedAt: updatedAt };
+  }
+
+  function sendUpdate(key, fields) {
+    return getSuccessBody(warehouseClient.put('/checklist-entries', { ...key, ...fields }));
+  }
+
+  test('a result gets the text and limits of itemUpdatedAt', async () => {
+    const key = await createOutdatedKey({ text: 'Unseen', measurement: { unitSymbol: 'GΩ' } });
+
+    const entry = await sendUpdate(key, { done: true, measuredValue: 5, unitSymbol: 'MΩ' });
+
+    expect(entry).toMatchObject({ item: { text: 'Shown' }, readings: [{ measurement: MEASUREMENT }] });
+  });
+
+  test("a repeated tick leaves the requirements of another user's result", async () => {
+    const key = await createOutdatedKey({ photoRequired: true });
+    await updateAsManager(key, { done: true, itemUpdatedAt: undefined });
+
+    expect((await sendUpdate(key, { done: true })).item.photoRequired).toBe(true);
+  });
+});

@@ -1,5 +1,5 @@
 // Tests the checklist template editor, and that its changes never rewrite history.
-import { findIncompleteItems, getChecklistRows, STAGES } from '@cellhaul/domain';
+import { createItemSnapshot, findIncompleteItems, getChecklistRows, STAGES } from '@cellhaul/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { expectApiError, getIds } from './support/assertions.js';
 import { getSuccessBody } from './support/fixtures.js';
@@ -50,7 +50,7 @@ describe('editing', () => {
     async (changes) => {
       const item = await addItem({ photoRequired: true, measurement: MEASUREMENT });
 
-      expect((await editItem(item, changes)).body).toEqual({ ...item, ...changes });
+      expect((await editItem(item, changes)).body).toEqual({ ...item, ...changes, updatedAt: expect.any(String) });
     },
   );
 
@@ -92,7 +92,7 @@ describe('history', () => {
     await editItem(item, { text: 'Edited', photoRequired: true, measurement: { unitSymbol: 'GΩ', minimum: 100 } });
     await updateEntry(unit, item, { note: 'Added after the edit' });
 
-    expect(await getRows(unit)).toMatchObject([{ item, problems: [] }]);
+    expect(await getRows(unit)).toMatchObject([{ item: createItemSnapshot(item), problems: [] }]);
     expect((await advanceUnit(unit)).status).toBe(200);
   });
 

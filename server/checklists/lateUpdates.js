@@ -3,15 +3,21 @@ import { hasResult, replaceNoteLines } from '@cellhaul/domain';
 import { listRecordChanges } from '../audit/queries.js';
 import { isDoneBefore } from '../workTime.js';
 
-async function listLaterChanges(database, work, recordKey) {
-  const changes = await listRecordChanges(database, recordKey);
-  return changes.filter(({ recordedAt }) => isDoneBefore(work, recordedAt));
+/** Returns the `{ at, itemUpdatedAt? }` that selects the version of the item. A result keeps the version it was judged by. */
+function getVersionKey(user, { entry, update }) {
+  if (!hasResult(entry)) return update;
+  if (entry.at > update.at) return { at: entry.at };
+  return entry.byUserId === user.id || update.measuredValue != null ? update : { at: update.at };
 }
 
-/** Returns `templateItem` without the edits that were made after `work.at`. */
-async function getItemAsOf(database, templateItem, work) {
-  const changes = await listLaterChanges(database, work, { recordId: templateItem.id });
-  const edits = changes.filter(({ recordedAt }) => recordedAt > templateItem.createdAt);
+/** Returns `templateItem` without the edits that follow `itemUpdatedAt` or, when that is unknown, `at`. */
+async function getItemVersion(database, templateItem, { at, itemUpdatedAt }) {
+  const isLaterEdit = (editedAt) =>
+    editedAt > templateItem.createdAt && (itemUpdatedAt ? editedAt > itemUpdatedAt : isDoneBefore({ at }, editedAt));
+  if (!isLaterEdit(templateItem.updatedAt)) return templateItem;
+
+  const changes = await listRecordChanges(database, { recordId: templateItem.id });
+  const edits = changes.filter(({ recordedAt }) => isLaterEdit(recordedAt));
   return edits.reduceRight((item, { oldValues }) => ({ ...item, ...oldValues }), templateItem);
 }
 
@@ -35,17 +41,15 @@ function rebaseUpdate({ entry, update }, changes) {
   return rebasedUpdate;
 }
 
-/** Returns `change`, a `{ templateItem, entry, update }`, with the item and the update that apply at `update.at`. */
+/** Returns `change`, a `{ templateItem, entry, update }`, with the item that `user` saw and the update that applies. */
 export async function rebaseLateChange(database, user, change) {
   const { entry, update } = change;
-  if (!isDoneBefore(update, new Date())) return change;
+  const templateItem = await getItemVersion(database, change.templateItem, getVersionKey(user, change));
+  if (!entry || !isDoneBefore(update, new Date())) return { ...change, templateItem };
 
-  // A later result has already been judged by a later version of the item.
-  const latestWork = hasResult(entry) && entry.at > update.at ? entry : update;
-  const templateItem = await getItemAsOf(database, change.templateItem, latestWork);
-  if (!entry) return { ...change, templateItem };
-
-  const entryChanges = await listLaterChanges(database, update, { unitId: entry.unitId, recordId: entry.id });
-  const otherChanges = entryChanges.filter(({ byUserId }) => byUserId !== user.id);
+  const entryChanges = await listRecordChanges(database, { unitId: entry.unitId, recordId: entry.id });
+  const otherChanges = entryChanges.filter(
+    ({ byUserId, recordedAt }) => byUserId !== user.id && isDoneBefore(update, recordedAt),
+  );
   return { ...change, templateItem, update: rebaseUpdate(change, otherChanges) };
 }

@@ -163,18 +163,3 @@ export function insertCheckpoint(transaction, checkpoint) {
     VALUES (${id}, ${shipmentId}, ${location}, ${latitude}, ${longitude}, ${note}, ${status}, ${byUserId}, ${at})
     RETURNING ${CHECKPOINT_COLUMNS}`);
 }
-
-/** Marks `receivedUnitIds`, archived or not, as received, and the other units that `user` may read as missing. */
-export async function insertReceipt(transaction, { user, id, shipmentId, receivedUnitIds, unexpectedCodes, at }) {
-  await transaction.queryRows(sql`
-    WITH inserted_receipt AS (
-      INSERT INTO receipts (id, shipment_id, unexpected_codes, by_user_id, at)
-      VALUES (${id}, ${shipmentId}, ${unexpectedCodes}, ${user.id}, ${at})
-    )
-    INSERT INTO receipt_units (receipt_id, unit_id, is_received)
-    SELECT ${id}, units.id, units.id = ANY(${receivedUnitIds})
-    FROM (
-      SELECT units.id ${selectFromShipmentUnits(user, shipmentId)}
-      UNION SELECT unnest(${receivedUnitIds}::uuid[])
-    ) AS units`);
-}

@@ -6,7 +6,8 @@ import { buildAscendingCursorCondition, createPage } from '../database/paginatio
 const ITEM_COLUMNS = sql`
   id, stage, sort_order AS "order", text, photo_required AS "photoRequired",
   allows_not_applicable AS "allowsNotApplicable", measurement,
-  to_iso_time(created_at) AS "createdAt", to_iso_time(retired_at) AS "retiredAt"`;
+  to_iso_time(created_at) AS "createdAt", to_iso_time(updated_at) AS "updatedAt",
+  to_iso_time(retired_at) AS "retiredAt"`;
 
 const SORT_COLUMNS = sql`stage, sort_order, id`;
 
@@ -53,7 +54,7 @@ export function updateTemplateItemRow(transaction, item) {
   return transaction.queryRow(sql`
     UPDATE checklist_template_items
     SET text = ${item.text}, photo_required = ${item.photoRequired}, measurement = ${item.measurement},
-        allows_not_applicable = ${item.allowsNotApplicable},
+        allows_not_applicable = ${item.allowsNotApplicable}, updated_at = now(),
         retired_at = CASE WHEN ${item.isRetired} THEN coalesce(retired_at, now()) END
     WHERE id = ${item.id}
     RETURNING ${ITEM_COLUMNS}`);

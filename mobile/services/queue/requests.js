@@ -20,6 +20,6 @@ export function createActionRequest({ id, kind, payload, createdAt, templateItem
   const idField = kind === 'updateEntry' ? 'readingId' : 'id';
   // The server refuses a reading whose item has changed to another unit of measurement since.
   const readingFields = payload.measuredValue != null && { unitSymbol: templateItem.measurement?.unitSymbol };
-  const data = method === 'delete' ? undefined : { [idField]: id, at: createdAt, ...readingFields, ...payload };
-  return { method, url, data, headers: { 'Idempotency-Key': id } };
+  const data = { [idField]: id, at: createdAt, itemUpdatedAt: templateItem?.updatedAt, ...readingFields, ...payload };
+  return { method, url, data: method === 'delete' ? undefined : data, headers: { 'Idempotency-Key': id } };
 }

@@ -49,3 +49,9 @@ test("a stored unit whose serial another unit's label states can still be edited
 
   expect(response.status).toBe(200);
 });
+
+test("a template item's updatedAt is the time of its last edit", async () => {
+  const { items } = await getSuccessBody(managerClient.get('/checklist-template-items?stage=ActiveOperation'));
+
+  expect(items.at(-1)).toMatchObject({ text: 'Edited', updatedAt: '2026-02-01T08:00:00.000Z' });
+});

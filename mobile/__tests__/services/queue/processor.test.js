@@ -1,4 +1,5 @@
 // Tests sending the queue to the server through a faulty network.
+import { createChecklistAction } from '../../../services/queue/actions.js';
 import {
   createAdvanceAction,
   createCheckpointAction,
@@ -61,6 +62,28 @@ test('an advance whose responses are lost is applied once', async () => {
   const { stageEvents } = await server.getUnit(unit.id);
   expect(listAppliedIds(app)).toHaveLength(3);
   expect(stageEvents.map(({ toStage }) => toStage)).toEqual(['FactoryRegistered', 'PreInstallation']);
+});
+
+test('the removal of a photo that another user has removed succeeds', async () => {
+  const { app, unit, items, photo } = await launchEngineer();
+  const [{ id: photoId }] = await enqueueActions(app, [photo]);
+  await waitForStatuses(app, []);
+  await server.managerClient.delete(`/photos/${photoId}`);
+
+  await app.queue.enqueueAction(createChecklistAction('removePhoto', unit, items[0], { photoId }));
+
+  await waitForStatuses(app, []);
+  expect(app.proxy.requests.findLast(isWriteRequest)).toMatchObject({ method: 'DELETE', status: 404 });
+});
+
+test('a tick is stored with the text that the phone showed, although the item had been edited', async () => {
+  const { app, unit, items, ticks } = await launchEngineer();
+  await server.managerClient.patch(`/checklist-template-items/${items[0].id}`, { text: 'Edited' });
+
+  await app.queue.enqueueAction(ticks[0]);
+
+  await waitForStatuses(app, []);
+  expect((await server.getUnit(unit.id)).checklistEntries).toMatchObject([{ item: { text: items[0].text } }]);
 });
 
 test('1,000 actions with automatic and manual sync together make exactly 1,000 records', async () => {

@@ -42,3 +42,11 @@ INSERT INTO document_units (unit_id, document_id) SELECT units.id, documents.id 
 
 INSERT INTO handovers (document_id, revision, evidence_hash, is_draft)
 SELECT document_id, 'revision', compute_evidence_hash(unit_id), true FROM document_units;
+
+INSERT INTO checklist_template_items (stage, sort_order, text, photo_required, allows_not_applicable, created_at)
+VALUES ('ActiveOperation', 99, 'Edited', false, false, '2026-01-01T08:00Z');
+
+INSERT INTO audit_records (action, record_id, old_values, new_values, by_user_id, recorded_at)
+SELECT 'template.update', items.id, '{"text": "Original"}', '{"text": "Edited"}', users.id, '2026-02-01T08:00Z'
+FROM checklist_template_items AS items, users
+WHERE items.text = 'Edited' AND users.name = 'Ada';
