@@ -1,7 +1,7 @@
 // Signs and lists site acceptances. A signed acceptance is never changed.
-import { randomUUID } from 'node:crypto';
 import { ApiError, findLatestHandover, findReadinessProblem, READINESS_PROBLEM_NAMES } from '@cellhaul/domain';
 import { insertAuditRecords } from '../audit/queries.js';
+import { createRecordId } from '../database/recordIds.js';
 import { listReadinessUnits } from '../handovers/queries.js';
 import { getSite } from '../sites/service.js';
 import { addUnitUpdateEvents } from '../units/access.js';
@@ -32,7 +32,7 @@ function assertAcceptable(handovers, unitsById) {
   throw new ApiError('ACCEPTANCE_REFUSED', { message: refusals[0].message, details });
 }
 
-export async function signAcceptance(transaction, { user, id = randomUUID(), siteId, handovers, ...signatories }) {
+export async function signAcceptance(transaction, { user, id = createRecordId(), siteId, handovers, ...signatories }) {
   const site = await getSite(transaction, { user, siteId });
   const unitIds = handovers.map(({ unitId }) => unitId);
   // The row locks keep every handover current from the check until the commit.

@@ -1,5 +1,4 @@
 // Applies the rules and services of a single-unit action to many units, in a constant number of SQL statements.
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   createFieldError,
@@ -16,6 +15,7 @@ import {
 } from '@cellhaul/domain';
 import { applyChecklistResets } from '../checklists/resets.js';
 import { saveEntryChanges } from '../checklists/service.js';
+import { createRecordId } from '../database/recordIds.js';
 import { attachDocument } from '../documents/service.js';
 import { addMemberships, lockPlannedShipment } from '../shipments/service.js';
 import { loadAdvanceState } from '../stages/queries.js';
@@ -131,7 +131,7 @@ export async function deliverDirectInBulk(transaction, { user, unitIds, reason, 
 
 /** The result also has `documentId`, which is null when every unit was refused and nothing was stored. */
 export async function attachDocumentInBulk(transaction, { user, unitIds, ...fields }, { mediaStore }) {
-  const id = fields.id ?? randomUUID();
+  const id = fields.id ?? createRecordId();
   const result = await applyToAllowedUnits({
     user,
     unitIds,

@@ -1,8 +1,8 @@
 // Reads and updates a unit's checklist entries.
-import { randomUUID } from 'node:crypto';
 import { applyEntryUpdate, findEntryUpdateRefusal } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
+import { createRecordId } from '../database/recordIds.js';
 import { getTemplateItem } from '../templates/service.js';
 import { getReadableUnit, lockWritableUnit, markUnitsUpdated } from '../units/access.js';
 import { rebaseLateChange } from './lateUpdates.js';
@@ -22,7 +22,7 @@ export async function listEntries(database, { user, unitId, ...filters }) {
  */
 export async function saveEntryChanges(transaction, { user, changes }) {
   const updatedEntries = changes.map(({ unit, templateItem, entry, update, supersededAt = null }) => ({
-    id: randomUUID(),
+    id: createRecordId(),
     unitId: unit.id,
     supersededAt,
     ...applyEntryUpdate({ user, templateItem, entry, update }),
@@ -42,7 +42,7 @@ export async function saveEntryChanges(transaction, { user, changes }) {
 }
 
 /** Stores the entry whichever stage the unit is at, so that evidence that syncs late is kept. */
-export async function updateEntry(transaction, { user, unitId, itemId, readingId = randomUUID(), ...fields }) {
+export async function updateEntry(transaction, { user, unitId, itemId, readingId = createRecordId(), ...fields }) {
   const unit = await lockWritableUnit(transaction, { user, unitId, evidenceAt: fields.at });
   const templateItem = await getTemplateItem(transaction, itemId);
   const entry = await findCurrentEntry(transaction, { unitId, itemId });

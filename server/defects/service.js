@@ -1,8 +1,8 @@
 // Reports, resolves, closes and reopens defects.
-import { randomUUID } from 'node:crypto';
 import { ApiError, canChangeDefectStatus } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
+import { createRecordId } from '../database/recordIds.js';
 import { lockWritableUnit, markUnitsUpdated } from '../units/access.js';
 import { isDoneBefore } from '../workTime.js';
 import { findDefect, findLastReopening, insertDefect, updateDefectRow } from './queries.js';
@@ -25,7 +25,7 @@ export async function lockDefect(transaction, { user, defectId, evidenceAt }) {
   return { unit, defect: await findDefect(transaction, defectId) };
 }
 
-export async function reportDefect(transaction, { user, id = randomUUID(), unitId, ...fields }) {
+export async function reportDefect(transaction, { user, id = createRecordId(), unitId, ...fields }) {
   const unit = await lockWritableUnit(transaction, { user, unitId, evidenceAt: fields.at });
   const newDefect = await insertDefect(transaction, { ...fields, id, unitId, reportedBy: user.id });
   await recordDefectChange(transaction, { user, action: 'defect.report', unit, oldDefect: {}, newDefect });

@@ -1,5 +1,4 @@
 // Uploads, serves, verifies, rejects and replaces documents. Nothing is deleted or overwritten.
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   canAccessUnit,
@@ -9,6 +8,7 @@ import {
 } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
+import { createRecordId } from '../database/recordIds.js';
 import { storeFile } from '../files/service.js';
 import { assertUnitWritable, getReadableUnit, markUnitsUpdated } from '../units/access.js';
 import { lockUnits } from '../units/queries.js';
@@ -51,7 +51,7 @@ export async function getDocument(database, { user, documentId }) {
 }
 
 /** Stores one Pending document for all of the locked `units`, and returns it as linked to the first. */
-export async function attachDocument(transaction, { user, units, id = randomUUID(), ...fields }, mediaStore) {
+export async function attachDocument(transaction, { user, units, id = createRecordId(), ...fields }, mediaStore) {
   await storeFile(transaction, fields.file, mediaStore);
   await insertDocument(transaction, { ...fields, id, units, uploadedBy: user.id });
 

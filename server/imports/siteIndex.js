@@ -1,5 +1,5 @@
 // Finds sites by name and region, without regard to case, spacing or how accents are encoded.
-import { randomUUID } from 'node:crypto';
+import { createRecordId } from '../database/recordIds.js';
 
 export function getNameKey(name) {
   return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
@@ -29,7 +29,7 @@ export function createSiteIndex(existingSites) {
   /** Does nothing when a site has the `name` and `region` of `fields`. */
   function addNewSite(fields) {
     if (findSites(fields.name, fields.region).length > 0) return;
-    const site = { ...fields, id: randomUUID() };
+    const site = { ...fields, id: createRecordId() };
     newSites.push(site);
     indexSite(site);
   }

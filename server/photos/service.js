@@ -1,15 +1,15 @@
 // Adds, serves and removes the photos of checklist entries and defects.
-import { randomUUID } from 'node:crypto';
 import { ApiError, canFillChecklist, getPhotoUrl, hasLeftStage } from '@cellhaul/domain';
 import { insertAuditRecords } from '../audit/queries.js';
 import { findEntry } from '../checklists/queries.js';
 import { updateEntry } from '../checklists/service.js';
+import { createRecordId } from '../database/recordIds.js';
 import { lockDefect } from '../defects/service.js';
 import { storeFile } from '../files/service.js';
 import { getReadableUnit, lockWritableUnit, markUnitsUpdated } from '../units/access.js';
 import { findPhoto, insertPhoto, updatePhotoAsRemoved } from './queries.js';
 
-async function storePhoto(transaction, { user, id = randomUUID(), unitId, subject, file, ...columns }, mediaStore) {
+async function storePhoto(transaction, { user, id = createRecordId(), unitId, subject, file, ...columns }, mediaStore) {
   await storeFile(transaction, file, mediaStore);
   await insertPhoto(transaction, { ...columns, id, unitId, fileSha256: file.sha256, byUserId: user.id });
 

@@ -1,6 +1,6 @@
 // Records a shipment's receipt. The shipment's units, and their engineers, can have changed since the scan.
-import { randomUUID } from 'node:crypto';
 import { createFieldError, hasPermission, indexUnitsByCodeKey, resolveScannedUnit } from '@cellhaul/domain';
+import { createRecordId } from '../database/recordIds.js';
 import { assertUnitAccess } from '../units/access.js';
 import { isDoneBefore, omitUnitsChangedSince } from '../workTime.js';
 import { lockShipment, markShipmentUpdated } from './access.js';
@@ -38,7 +38,7 @@ async function omitLaterAssignments(database, { user, units, at }) {
   return omitUnitsChangedSince({ at }, units, await listLastAssignments(database, unitIds));
 }
 
-export async function addReceipt(transaction, { user, id = randomUUID(), shipmentId, at, ...scans }) {
+export async function addReceipt(transaction, { user, id = createRecordId(), shipmentId, at, ...scans }) {
   await lockShipment(transaction, { user, shipmentId });
   const scannedUnits = await getScannedUnits(transaction, { user, shipmentId, unitIds: scans.receivedUnitIds, at });
 

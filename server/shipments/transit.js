@@ -1,11 +1,11 @@
 // Records a shipment's status changes and checkpoints.
-import { randomUUID } from 'node:crypto';
 import {
   findStatusChangeRefusal,
   getCheckpointStatus,
   getStatusChangeEffect,
   isShipmentActive,
 } from '@cellhaul/domain';
+import { createRecordId } from '../database/recordIds.js';
 import { listLastReverts } from '../stages/queries.js';
 import { changeUnitStages } from '../stages/service.js';
 import { addUnitUpdateEvents } from '../units/access.js';
@@ -61,7 +61,7 @@ export async function changeShipmentStatus(transaction, { user, shipmentId, stat
 }
 
 /** The checkpoint is always stored. Only a status that no longer applies is ignored. */
-export async function addCheckpoint(transaction, { user, id = randomUUID(), shipmentId, ...fields }) {
+export async function addCheckpoint(transaction, { user, id = createRecordId(), shipmentId, ...fields }) {
   const shipment = await lockShipment(transaction, { user, shipmentId });
   const status = getCheckpointStatus(shipment, fields);
   if (status) await applyStatusChange(transaction, { user, shipmentId, status, at: fields.at });

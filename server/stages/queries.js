@@ -2,6 +2,7 @@
 import sql from 'sql-template-tag';
 import { selectEntries } from '../checklists/queries.js';
 import { selectJsonRows, selectUserName } from '../database/fragments.js';
+import { createRecordId } from '../database/recordIds.js';
 import { selectTemplateItems } from '../templates/queries.js';
 import { UNIT_COLUMNS } from '../units/queries.js';
 
@@ -50,16 +51,17 @@ export async function loadAdvanceState(database, units, stages = [...new Set(uni
 export function insertStageChanges(transaction, { changes, byUserId, at, note, shipmentId }) {
   return transaction.queryRows(sql`
     WITH changes AS (
-      SELECT unit_id, from_stage, to_stage, open_item_count, ordinal
+      SELECT event_id, unit_id, from_stage, to_stage, open_item_count, ordinal
       FROM unnest(
+        ${changes.map(createRecordId)}::uuid[],
         ${changes.map((change) => change.unitId)}::uuid[],
         ${changes.map((change) => change.fromStage)}::stage[],
         ${changes.map((change) => change.toStage)}::stage[],
         ${changes.map((change) => change.openItemCount ?? 0)}::integer[]
-      ) WITH ORDINALITY AS change (unit_id, from_stage, to_stage, open_item_count, ordinal)
+      ) WITH ORDINALITY AS change (event_id, unit_id, from_stage, to_stage, open_item_count, ordinal)
     ), inserted_events AS (
-      INSERT INTO stage_events (unit_id, from_stage, to_stage, open_item_count, by_user_id, at, note, shipment_id)
-      SELECT unit_id, from_stage, to_stage, open_item_count, ${byUserId}, ${at}, ${note}, ${shipmentId}
+      INSERT INTO stage_events (id, unit_id, from_stage, to_stage, open_item_count, by_user_id, at, note, shipment_id)
+      SELECT event_id, unit_id, from_stage, to_stage, open_item_count, ${byUserId}, ${at}, ${note}, ${shipmentId}
       FROM changes
       ORDER BY ordinal
     )

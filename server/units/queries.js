@@ -2,6 +2,7 @@
 import { getUnitCodeKeys } from '@cellhaul/domain';
 import sql from 'sql-template-tag';
 import { selectJsonRow, selectUserName } from '../database/fragments.js';
+import { createRecordId } from '../database/recordIds.js';
 
 // Names are subqueries rather than joins, so that these columns also serve in RETURNING.
 export const UNIT_COLUMNS = sql`
@@ -64,8 +65,9 @@ export async function insertUnits(transaction, { units, createdBy }) {
                  chemistry text, "manufactureDate" date, "siteId" uuid, "sitePosition" text, "labelSerialKey" text)
       RETURNING id, stage, stage_entered_at, created_by
     )
-    INSERT INTO stage_events (unit_id, to_stage, at, by_user_id)
-    SELECT id, stage, stage_entered_at, created_by FROM inserted_units`);
+    INSERT INTO stage_events (id, unit_id, to_stage, at, by_user_id)
+    SELECT (${units.map(createRecordId)}::uuid[])[row_number() OVER ()], id, stage, stage_entered_at, created_by
+    FROM inserted_units`);
 }
 
 /** Violates unit_codes_pkey when a code already names a unit. */

@@ -1,5 +1,4 @@
 // Finds, registers, edits, assigns and archives units. A function that takes `units` expects them locked and writable.
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   createFieldError,
@@ -13,6 +12,7 @@ import {
 } from '@cellhaul/domain';
 import { getChangedValues } from '../audit/changes.js';
 import { insertAuditRecords } from '../audit/queries.js';
+import { createRecordId } from '../database/recordIds.js';
 import { createAssignmentEvent, createShipmentEvent } from '../events/events.js';
 import { deletePlannedMemberships, listShipmentsOfUnits } from '../shipments/queries.js';
 import { findUser } from '../users/queries.js';
@@ -69,7 +69,7 @@ export async function lookUpUnit(database, { user, code }) {
 function createUnitRow(fields) {
   const { labelSerialKey = findOtherSerialKey(fields) } = fields;
   // V8 takes twice as long when the literal starts with the spread.
-  return { id: randomUUID(), ...fields, qrCode: fields.qrCode ?? fields.serial, labelSerialKey };
+  return { id: createRecordId(), ...fields, qrCode: fields.qrCode ?? fields.serial, labelSerialKey };
 }
 
 /** Registers one unit for each element of `unitFields`, which `unitSchema` has parsed. Returns their ids. */
