@@ -4,6 +4,7 @@ import { parseFields } from '@cellhaul/server/http/input.js';
 import { getRouteName } from '@cellhaul/server/http/router.js';
 import { routes } from '@cellhaul/server/routes.js';
 import { addSeconds } from 'date-fns';
+import { getUnitIds } from './batches.js';
 import { setDatabaseTime } from './databaseClock.js';
 
 const routesByName = new Map(routes.map((route) => [getRouteName(route), route]));
@@ -39,7 +40,7 @@ export function createDemoApi({ transaction, mediaStore, users, getRandomNumber 
   }
 
   async function callBulkAction(login, actionName, { units, ...fields }) {
-    const unitIds = units.map(({ id }) => id);
+    const unitIds = getUnitIds(units);
     // A multipart request carries the list as JSON text.
     const body = { ...fields, unitIds: fields.file ? JSON.stringify(unitIds) : unitIds };
     const result = await callRoute(login, `POST /bulk-actions/${actionName}`, body);

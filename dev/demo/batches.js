@@ -10,6 +10,10 @@ export function formatCalendarDate(time) {
   return formatISO(time, { representation: 'date' });
 }
 
+export function getUnitIds(units) {
+  return units.map(({ id }) => id);
+}
+
 function formatSitePosition(index) {
   return `Pad ${ROW_LETTERS[Math.floor(index / PADS_PER_ROW)]}${(index % PADS_PER_ROW) + 1}`;
 }

@@ -36,8 +36,13 @@ function getItemKey({ stage, order }) {
   return `${stage}.${order}`;
 }
 
-export function getItemId(demo, itemKey) {
+function getItemId(demo, itemKey) {
   return demo.templateItems.find((item) => getItemKey(item) === itemKey).id;
+}
+
+/** Returns the fields by which a request names a checklist entry. */
+export function getEntryKey(demo, unit, itemKey) {
+  return { unitId: unit.id, itemId: getItemId(demo, itemKey) };
 }
 
 export function listItemKeys(demo, stage) {
@@ -45,8 +50,7 @@ export function listItemKeys(demo, stage) {
 }
 
 export function updateEntry(demo, { login, unit, itemKey, ...fields }) {
-  const entryKey = { unitId: unit.id, itemId: getItemId(demo, itemKey) };
-  return demo.callRoute(login, 'PUT /checklist-entries', { ...entryKey, ...fields });
+  return demo.callRoute(login, 'PUT /checklist-entries', { ...getEntryKey(demo, unit, itemKey), ...fields });
 }
 
 function createReading(demo, unit, { reading, capacityRatio }) {
@@ -58,7 +62,7 @@ export async function completeItems(demo, { login, unit, itemKeys }) {
   for (const itemKey of itemKeys) {
     const evidence = EVIDENCE_BY_ITEM_KEY[itemKey] ?? {};
     if (evidence.photo) {
-      const photo = { unitId: unit.id, itemId: getItemId(demo, itemKey), file: demo.getPhoto(evidence.photo, unit) };
+      const photo = { ...getEntryKey(demo, unit, itemKey), file: demo.getPhoto(evidence.photo, unit) };
       await demo.callRoute(login, 'POST /checklist-photos', photo);
     }
     const note = demo.getRandomNumber(1, 100) <= NOTE_PROBABILITY_PERCENT ? evidence.note : undefined;

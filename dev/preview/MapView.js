@@ -36,7 +36,8 @@ export function MapView({ markers = [], route = [], routeColor, isDark, style })
   const [size, setSize] = useState(null);
   const gridId = useId();
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
-  const project = size && createProjection([...markers, ...route], size);
+  const projectCoordinate = size && createProjection([...markers, ...route], size);
+  const routePoints = size && route.map(projectCoordinate).join(' ');
 
   return (
     <View
@@ -51,15 +52,15 @@ export function MapView({ markers = [], route = [], routeColor, isDark, style })
           </pattern>
           <rect width="100%" height="100%" fill={`url(#${gridId})`} />
           <g fill="none" strokeLinecap="round" strokeLinejoin="round">
-            <polyline points={route.map(project).join(' ')} stroke={colors.outline} strokeWidth="7" />
-            <polyline points={route.map(project).join(' ')} stroke={routeColor} strokeWidth="3.5" />
+            <polyline points={routePoints} stroke={colors.outline} strokeWidth="7" />
+            <polyline points={routePoints} stroke={routeColor} strokeWidth="3.5" />
           </g>
           {markers.map((marker) => (
             <g
               key={marker.id}
               role={marker.onPress ? 'button' : 'img'}
               aria-label={marker.title}
-              transform={`translate(${project(marker)})`}
+              transform={`translate(${projectCoordinate(marker)})`}
               cursor={marker.onPress && 'pointer'}
               onClick={() => marker.onPress?.()}
             >

@@ -2,7 +2,7 @@
 import { PdfViewer } from '@cellhaul/mobile/adapters/PdfViewer.js';
 import { camera } from './camera.js';
 import { DateTimePicker } from './DateTimePicker.js';
-import { createFiles, downloadFile } from './files.js';
+import { createFilesAdapter, downloadFile } from './files.js';
 import { location } from './location.js';
 import { MapView } from './MapView.js';
 import { documentPicker, imagePicker } from './pickers.js';
@@ -56,7 +56,7 @@ export async function createBrowserAdapters({ apiUrl }) {
   return {
     secureStore,
     storage,
-    files: await createFiles(),
+    files: await createFilesAdapter(),
     camera,
     imagePicker,
     documentPicker,

@@ -24,7 +24,7 @@ export function downloadFile(file) {
 }
 
 /** Loads the stored documents first, because `getDocumentUri` is synchronous. */
-export async function createFiles() {
+export async function createFilesAdapter() {
   const storedEntries = await entries(store);
   const urisByPath = new Map(storedEntries.map(([relativePath, blob]) => [relativePath, URL.createObjectURL(blob)]));
 

@@ -48,7 +48,7 @@ export function planDeliverySteps(demo, batch) {
 
   const dailyActions = [bookDelivery, dispatchUnits, recordDeparture, receiveUnits];
   const firstDayIndex = getArrivalDayIndex(batch) - dailyActions.length + 1;
-  return dailyActions.map((run, index) => ({ dayIndex: firstDayIndex + index, run }));
+  return dailyActions.map((runStep, index) => ({ dayIndex: firstDayIndex + index, runStep }));
 }
 
 export function planCancelledDeliverySteps(demo, batch) {
@@ -57,7 +57,7 @@ export function planCancelledDeliverySteps(demo, batch) {
   const note = 'The grid connection is delayed, so the units stay in the warehouse';
   const cancellation = { reference, ...WAREHOUSE, status: 'Cancelled', note };
   return [
-    { dayIndex: ARRIVAL_DAY_INDEX - 2, run: () => createDelivery(demo, batch, reference) },
-    { dayIndex: ARRIVAL_DAY_INDEX - 1, run: () => addCheckpoint(demo, cancellation) },
+    { dayIndex: ARRIVAL_DAY_INDEX - 2, runStep: () => createDelivery(demo, batch, reference) },
+    { dayIndex: ARRIVAL_DAY_INDEX - 1, runStep: () => addCheckpoint(demo, cancellation) },
   ];
 }

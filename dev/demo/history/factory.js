@@ -33,5 +33,5 @@ export function planFactorySteps(demo, { units, siteId }) {
     if (openUnit) await completeItems(demo, { login, unit: openUnit, itemKeys });
   }
 
-  return [registerUnits, inspectUnits, packUnits, checkPacking].map((run, dayIndex) => ({ dayIndex, run }));
+  return [registerUnits, inspectUnits, packUnits, checkPacking].map((runStep, dayIndex) => ({ dayIndex, runStep }));
 }

@@ -1,14 +1,18 @@
 // The events on site that depart from the routine. Each occurs when half of a stage's checklist is complete.
-import { completeItems, completeStage, getItemId, updateEntry } from '../checklists.js';
+import { completeItems, completeStage, getEntryKey, updateEntry } from '../checklists.js';
 import { uploadInspectionReport } from '../documents.js';
 import { ACCEPTANCE_RECORDS, EXAMPLE_RECORDS } from '../names.js';
 
 /** Returns the id of the defect. */
 async function reportDefect(demo, { login, unit }, { itemKey, photo, ...fields }) {
-  const body = { unitId: unit.id, itemId: getItemId(demo, itemKey), ...fields };
+  const body = { ...getEntryKey(demo, unit, itemKey), ...fields };
   const { id: defectId } = await demo.callRoute(login, 'POST /units/:unitId/defects', body);
   await demo.callRoute(login, 'POST /defects/:defectId/photos', { defectId, file: demo.getPhoto(photo, unit) });
   return defectId;
+}
+
+function resolveDefect(demo, { login }, resolution) {
+  return demo.callRoute(login, 'POST /defects/:defectId/resolve', resolution);
 }
 
 function reportPaintDamage(demo, context) {
@@ -28,7 +32,7 @@ async function failInsulationTest(demo, { login, unit }) {
 async function failAndRepairInsulation(demo, context) {
   const defectId = await failInsulationTest(demo, context);
   const note = 'Cable replaced and an edge guard fitted to the duct';
-  await demo.callRoute(context.login, 'POST /defects/:defectId/resolve', { defectId, note });
+  await resolveDefect(demo, context, { defectId, note });
   await demo.callRoute('manager', 'POST /defects/:defectId/close', { defectId });
 }
 
@@ -37,7 +41,7 @@ async function repairCoolantLeak(demo, context) {
   const defect = { itemKey: 'Commissioning.3', photo: 'coolantLeak', description, isBlocking: true };
   const defectId = await reportDefect(demo, context, defect);
   const note = 'O-ring replaced. The circuit held 2.5 bar for 30 minutes.';
-  await demo.callRoute(context.login, 'POST /defects/:defectId/resolve', { defectId, note });
+  await resolveDefect(demo, context, { defectId, note });
 }
 
 function rejectInspectionReport(demo, { unit }) {

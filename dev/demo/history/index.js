@@ -5,7 +5,7 @@ import { planFactorySteps } from './factory.js';
 import { planInstallationSteps } from './installation.js';
 import { planVoyageSteps } from './voyage.js';
 
-// Each returns steps of the form `{ dayIndex, hour?, minutesPerCall?, run }`. Day 0 is the batch's registration.
+// Each returns steps of the form `{ dayIndex, hour?, minutesPerCall?, runStep }`. Day 0 is the batch's registration.
 const PLANNERS = [
   planFactorySteps,
   planVoyageSteps,
@@ -22,8 +22,8 @@ function listPastSteps(demo, batch) {
 
 export async function replayHistory(demo, batches) {
   const steps = batches.flatMap((batch) => listPastSteps(demo, batch)).sort((first, second) => first.day - second.day);
-  for (const { day, hour = 8, minutesPerCall = 2, run } of steps) {
+  for (const { day, hour = 8, minutesPerCall = 2, runStep } of steps) {
     demo.setTime(set(day, { hours: hour, minutes: demo.getRandomNumber(0, 90), seconds: 0 }), minutesPerCall);
-    await run();
+    await runStep();
   }
 }

@@ -48,6 +48,6 @@ export function planInstallationSteps(demo, batch) {
     const firstDayIndex = getArrivalDayIndex(batch) + 1 + unitIndex;
     return getStageRange('PreInstallation', currentStage)
       .flatMap((stage) => listDailyActions(demo, { login, unit, stage, isCurrentStage: stage === currentStage }))
-      .map((run, index) => ({ dayIndex: firstDayIndex + index, minutesPerCall: MINUTES_PER_CALL, run }));
+      .map((runStep, index) => ({ dayIndex: firstDayIndex + index, minutesPerCall: MINUTES_PER_CALL, runStep }));
   });
 }

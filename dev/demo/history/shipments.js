@@ -1,9 +1,5 @@
 // The API calls that every demo shipment is built from. A shipment is identified by its reference.
-import { formatCalendarDate } from '../batches.js';
-
-function getUnitIds(units) {
-  return units.map(({ id }) => id);
-}
+import { formatCalendarDate, getUnitIds } from '../batches.js';
 
 export async function createShipment(demo, { batch, etaDayIndex, ...fields }) {
   const body = { ...fields, eta: formatCalendarDate(batch.getDay(etaDayIndex)), unitIds: getUnitIds(batch.units) };

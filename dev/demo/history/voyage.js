@@ -32,12 +32,12 @@ export function planVoyageSteps(demo, batch) {
   }
 
   return [
-    { dayIndex: BOOKING_DAY_INDEX, hour: 15, run: bookVoyage },
+    { dayIndex: BOOKING_DAY_INDEX, hour: 15, runStep: bookVoyage },
     ...VOYAGE_CHECKPOINTS.map(({ dayIndex, ...checkpoint }) => ({
       dayIndex,
-      run: () => addCheckpoint(demo, { reference, ...checkpoint }),
+      runStep: () => addCheckpoint(demo, { reference, ...checkpoint }),
     })),
-    { dayIndex: PORT_DAY_INDEX, run: recordPortArrival },
-    { dayIndex: WAREHOUSE_DAY_INDEX, hour: 11, run: isHeldAtPort ? recordCustomsHold : storeUnits },
+    { dayIndex: PORT_DAY_INDEX, runStep: recordPortArrival },
+    { dayIndex: WAREHOUSE_DAY_INDEX, hour: 11, runStep: isHeldAtPort ? recordCustomsHold : storeUnits },
   ];
 }
