@@ -8,7 +8,8 @@ import { createEntries } from './entries.js';
 const DEFINITIONS = new Map([
   ...defineKeys({ name: 'serial' }, ['sn', 'serial', 'serialno', 'serialnr', 'serialnum', 'serialnumber', 'serno']),
   ...defineKeys({ name: 'serial' }, ['seriennummer', 'seriennr', '序列号']),
-  ...defineKeys({ name: 'itemId' }, ['asset', 'assetid', 'assetno', 'assettag', 'deviceid', 'unitid', 'uuid']),
+  ...defineKeys({ name: 'itemId' }, ['asset', 'assetid', 'assetno', 'assetnr', 'assetnumber', 'assettag']),
+  ...defineKeys({ name: 'itemId' }, ['deviceid', 'unitid', 'uuid']),
   ...defineKeys({ name: 'model' }, ['model', 'modelname', 'modelno', 'modelnumber', 'productmodel', 'modell', '型号']),
   ...defineKeys({ name: 'partNumber' }, ['pn', 'partno', 'partnumber']),
   ...defineKeys({ name: 'productId' }, ['product', 'productcode', 'sku']),
@@ -37,9 +38,10 @@ function normalizeKey(key) {
   return key.toLowerCase().replace(/[\s._/#()[\]-]/g, '');
 }
 
+/** A rating that is neither energy nor power, such as 314 Ah, has no value but still marks a product's nameplate. */
 function readRating([key, rawValue]) {
   const match = key.match(RATING_KEY_PATTERN);
-  return match && parseRating(rawValue, match[1]);
+  return match && (parseRating(rawValue, match[1]) ?? { name: 'rating', value: null });
 }
 
 /** Returns the entries for `[key, rawValue]` pairs. Keys match without regard to case, spaces and punctuation. */

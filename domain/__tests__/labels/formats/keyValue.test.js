@@ -49,6 +49,13 @@ test.each(['Model: HX 200 Serial No: A0731', 'SN:A0731/Model:HX-200', 'SN:A0731;
   },
 );
 
-test.each(['Model: HX-200', 'Lot: L44', 'Model: HX-200\nS/N: N/A'])('isUnitLabel(%j) is false', (payload) => {
-  expect(isUnitLabel(payload)).toBe(false);
+test.each(['Model: HX-200', 'Lot: L44', 'Capacity: 314 Ah', 'Model: HX-200\nS/N: N/A'])(
+  'isUnitLabel(%j) is false',
+  (payload) => {
+    expect(isUnitLabel(payload)).toBe(false);
+  },
+);
+
+test('a model with an asset number is a unit label', () => {
+  expect(isUnitLabel('Model: HX-200; Asset number: 778899')).toBe(true);
 });
