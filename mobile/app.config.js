@@ -63,7 +63,7 @@ export default function createConfig() {
   return {
     name: 'Cellhaul',
     slug: 'cellhaul',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme: 'cellhaul',
     platforms: ['ios', 'android'],
     orientation: 'portrait',

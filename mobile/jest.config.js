@@ -21,10 +21,13 @@ export default {
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
+    // These parts of those packages are already CommonJS.
+    '/node_modules/(expo-router/build|react-native-[^/]+/lib/commonjs)/.+\\.js$',
   ],
 };

@@ -7,6 +7,8 @@ import { fileURLToPath } from 'node:url';
 import { runExpoCli } from '../../dev/expoCli.js';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../.output', import.meta.url));
+// With V8's default of 16 MB, Babel spends a sixth of its time in garbage collection.
+const EXPORT_ENVIRONMENT = { EXPO_OFFLINE: '1', NODE_OPTIONS: '--max-semi-space-size=128' };
 
 /** Returns a new directory under OUTPUT_DIRECTORY that holds the export. An undefined `apiUrl` unsets the variable. */
 export async function exportProject({ projectDirectory, apiUrl, exportArguments }) {
@@ -20,7 +22,7 @@ export async function exportProject({ projectDirectory, apiUrl, exportArguments 
   try {
     await runExpoCli(['export', ...commonArguments, ...exportArguments], {
       cwd: projectDirectory,
-      env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: apiUrl, TMPDIR: temporaryDirectory, TEMP: temporaryDirectory },
+      env: { ...EXPORT_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl, TMPDIR: temporaryDirectory, TEMP: temporaryDirectory },
     });
   } catch (error) {
     await rm(exportDirectory, { recursive: true, force: true });

@@ -14,6 +14,8 @@ export default class Environment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
+    // Babel inlines this variable, and expo-router runs without Babel.
+    this.global.process.env.EXPO_OS = 'ios';
     // jest-expo replaces these globals with implementations that need a phone. setup.js restores them.
     this.global.nodeGlobals = { fetch, ReadableStream, TransformStream, WritableStream };
     this.global.setTimeout = this.#trackTimers(setTimeout);
