@@ -67,5 +67,6 @@ export const DARK_THEME = {
 export const OVERLAY_COLORS = {
   background: '#000000',
   control: 'rgba(10, 14, 15, 0.72)',
+  border: 'rgba(255, 255, 255, 0.2)',
   text: '#FFFFFF',
 };

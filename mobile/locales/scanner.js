@@ -2,6 +2,7 @@
 
 export const scannerText = {
   title: 'Scan',
+  hint: "Point the camera at a unit's label",
   torchOn: 'Turn torch on',
   torchOff: 'Turn torch off',
   manualField: 'Type a serial number',

@@ -1,12 +1,14 @@
 // The Scan tab: a known code opens its unit, and an unknown one offers registration.
 import { router, useNavigation } from 'expo-router';
 import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../components/feedback/Sheet.js';
 import { CodeScanner } from '../components/scanner/CodeScanner.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
 import { Card } from '../components/ui/Card.js';
-import { Chip, ChipRow } from '../components/ui/Chip.js';
+import { Chip } from '../components/ui/Chip.js';
 import { Text } from '../components/ui/Text.js';
+import { SPACING } from '../constants/design.js';
 import { useAdapters } from '../contexts/AppContext.js';
 import { usePermission, useServices } from '../contexts/UserContext.js';
 import { useTask } from '../hooks/queries.js';
@@ -41,11 +43,30 @@ function LookupFailureSheet({ code, failure, onClose }) {
   );
 }
 
+function ScanModes() {
+  const canRegister = usePermission('registerUnits');
+  return (
+    <View style={styles.modes}>
+      <Chip
+        label={scanSessionText.modes.select}
+        icon="layers-outline"
+        onPress={() => router.navigate('/units/scan-selection')}
+      />
+      {canRegister && (
+        <Chip
+          label={scanSessionText.modes.register}
+          icon="add-circle-outline"
+          onPress={() => router.navigate('/units/scan-registration')}
+        />
+      )}
+    </View>
+  );
+}
+
 export function ScanScreen() {
   const services = useServices();
   const { haptics } = useAdapters();
   const { sheet, openSheet } = useSheet();
-  const canRegister = usePermission('registerUnits');
   const navigation = useNavigation();
   const latestCode = useRef(null);
 
@@ -67,18 +88,18 @@ export function ScanScreen() {
       <CodeScanner
         isTab
         title={scannerText.title}
+        hint={scannerText.hint}
         isBusy={lookup.isRunning}
         isPaused={lookup.isRunning || sheet !== null}
         onCode={lookup.run}
       >
-        <ChipRow>
-          <Chip label={scanSessionText.modes.select} onPress={() => router.navigate('/units/scan-selection')} />
-          {canRegister && (
-            <Chip label={scanSessionText.modes.register} onPress={() => router.navigate('/units/scan-registration')} />
-          )}
-        </ChipRow>
+        <ScanModes />
       </CodeScanner>
       {sheet}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  modes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.small },
+});

@@ -31,6 +31,7 @@ function useScanHandler({ isActive, isPaused, onCode }) {
 
 export function CameraScreen({
   title,
+  hint,
   isTab,
   isActive,
   isPaused,
@@ -45,7 +46,13 @@ export function CameraScreen({
   const handleScan = useScanHandler({ isActive, isPaused, onCode });
 
   const torchAction = isTorchOn
-    ? { label: scannerText.torchOff, icon: 'flashlight', onPress: () => setIsTorchOn(false) }
+    ? {
+        label: scannerText.torchOff,
+        icon: 'flashlight',
+        color: OVERLAY_COLORS.background,
+        style: styles.activeControl,
+        onPress: () => setIsTorchOn(false),
+      }
     : { label: scannerText.torchOn, icon: 'flashlight-outline', onPress: () => setIsTorchOn(true) };
 
   return (
@@ -62,7 +69,7 @@ export function CameraScreen({
           </Text>
         </View>
         {[...actions.filter(Boolean), torchAction].map((action) => (
-          <IconButton key={action.label} {...action} style={styles.control} />
+          <IconButton key={action.label} style={styles.control} {...action} />
         ))}
       </View>
       <StatusNotices />
@@ -72,6 +79,11 @@ export function CameraScreen({
         style={[styles.panel, { marginBottom: isTab ? 0 : insets.bottom }]}
         contentContainerStyle={styles.panelContent}
       >
+        {hint && (
+          <Text variant="label" style={styles.hint}>
+            {hint}
+          </Text>
+        )}
         {children}
       </ScrollView>
     </KeyboardAvoidingView>
@@ -86,7 +98,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.medium,
   },
-  control: { backgroundColor: OVERLAY_COLORS.control },
+  control: { borderWidth: 1, borderColor: OVERLAY_COLORS.border, backgroundColor: OVERLAY_COLORS.control },
+  activeControl: { backgroundColor: OVERLAY_COLORS.text },
   title: {
     flexShrink: 1,
     justifyContent: 'center',
@@ -95,6 +108,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.tight,
     borderRadius: RADII.card,
+  },
+  hint: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    marginBottom: SPACING.small,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.tight,
+    borderRadius: RADII.tile,
+    backgroundColor: OVERLAY_COLORS.control,
+    textAlign: 'center',
   },
   panel: { flexGrow: 0 },
   panelContent: { ...CONTENT_COLUMN, gap: SPACING.small, padding: SPACING.gutter },

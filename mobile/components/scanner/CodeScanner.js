@@ -14,7 +14,7 @@ import { ManualCodeField } from './ManualCodeField.js';
  * Calls `onCode(code)` once for each code that enters the camera's view or is typed. `children` appear above the
  * manual field. While `isPaused`, the camera's codes are ignored.
  */
-export function CodeScanner({ title, isTab, isPaused, isBusy, actions, onCode, onBack, children }) {
+export function CodeScanner({ title, hint, isTab, isPaused, isBusy, actions, onCode, onBack, children }) {
   const { camera, linking } = useAdapters();
   const { status, requestPermission } = camera.usePermission();
   const isFocused = useIsFocused();
@@ -39,6 +39,7 @@ export function CodeScanner({ title, isTab, isPaused, isBusy, actions, onCode, o
     <DarkThemeScope>
       <CameraScreen
         title={title}
+        hint={hint}
         isTab={isTab}
         isActive={isFocused && status === 'granted'}
         isPaused={isPaused}

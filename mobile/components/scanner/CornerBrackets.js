@@ -12,6 +12,8 @@ export function CornerBrackets() {
     <View aria-hidden style={styles.container}>
       <View style={styles.frame}>
         <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          {/* The outline keeps the brackets visible on a white enclosure. */}
+          <Path d={BRACKETS_PATH} fill="none" stroke={OVERLAY_COLORS.control} strokeWidth={3} strokeLinecap="round" />
           <Path d={BRACKETS_PATH} fill="none" stroke={OVERLAY_COLORS.text} strokeWidth={1.8} strokeLinecap="round" />
         </Svg>
       </View>

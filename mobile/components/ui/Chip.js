@@ -6,7 +6,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({ label, isSelected = false, hasMenu, onPress }) {
+export function Chip({ label, icon, isSelected = false, hasMenu, onPress }) {
   const { colors } = useTheme();
   const color = isSelected ? colors.surface : colors.text;
   const backgroundColor = isSelected ? colors.text : colors.surface;
@@ -16,6 +16,7 @@ export function Chip({ label, isSelected = false, hasMenu, onPress }) {
       onPress={() => onPress()}
       style={[styles.chip, { backgroundColor, borderColor: colors.border }]}
     >
+      {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </Text>

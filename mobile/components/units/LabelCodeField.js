@@ -4,6 +4,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useBackButton } from '../../hooks/backButton.js';
+import { scannerText } from '../../locales/scanner.js';
 import { unitText } from '../../locales/units.js';
 import { formatCode } from '../../utils/formatting.js';
 import { getLabelFields } from '../../utils/labelFields.js';
@@ -24,7 +25,7 @@ function LabelScanner({ onCode, onClose }) {
   return (
     <Overlay>
       <View aria-modal style={StyleSheet.absoluteFill}>
-        <CodeScanner title={unitText.scanLabel} onCode={handleCode} onBack={onClose} />
+        <CodeScanner title={unitText.scanLabel} hint={scannerText.hint} onCode={handleCode} onBack={onClose} />
       </View>
     </Overlay>
   );
