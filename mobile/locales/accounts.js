@@ -44,6 +44,7 @@ export const profileText = {
 
 export const userText = {
   title: 'Users',
+  hint: 'Access, assignments and last sync',
   detailTitle: 'User',
   search: 'Search name or e-mail',
   invite: 'Invite user',

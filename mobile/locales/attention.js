@@ -22,6 +22,7 @@ export const attentionText = {
 
 export const dayLimitText = {
   title: 'Stage time limits',
+  hint: 'When a unit has waited too long',
   explanation:
     'A unit that stays in a stage for longer appears under Needs attention. Stored batteries must be recharged in time to keep their warranty. Leave a stage empty for no limit.',
   days: 'days',

@@ -65,6 +65,7 @@ export const photoText = {
 
 export const templateText = {
   title: 'Checklist templates',
+  hint: 'What is checked at each stage',
   itemCount: (count) => formatCount(count, 'item'),
   requirements: (item) =>
     joinDetails(

@@ -1,6 +1,7 @@
 // The Profile tab: the user, what is on this phone, management, appearance and signing out.
 import { hasPermission } from '@cellhaul/domain';
 import { router } from 'expo-router';
+import { MenuSheet } from '../components/feedback/MenuSheet.js';
 import { Screen } from '../components/layout/Screen.js';
 import { ScrollContent } from '../components/layout/ScrollContent.js';
 import { Button } from '../components/ui/Button.js';
@@ -13,18 +14,55 @@ import { useCurrentUser, useServices } from '../contexts/UserContext.js';
 import { useOfflineManifest } from '../hooks/offline.js';
 import { useIsOnline, useTask } from '../hooks/queries.js';
 import { useQueueCounts } from '../hooks/queue.js';
+import { useSheet } from '../hooks/sheets.js';
 import { profileText, userText } from '../locales/accounts.js';
 import { dayLimitText } from '../locales/attention.js';
 import { templateText } from '../locales/checklists.js';
 import { queueText } from '../locales/queue.js';
 
-const APPEARANCE_ICONS = { system: 'phone-portrait', light: 'sunny', dark: 'moon' };
+const APPEARANCE_ICONS = { system: 'contrast', light: 'sunny', dark: 'moon' };
 
 const MANAGEMENT_LINKS = [
-  { permission: 'manageUsers', title: userText.title, icon: 'people', path: '/users' },
-  { permission: 'editTemplates', title: templateText.title, icon: 'list', path: '/templates' },
-  { permission: 'editTemplates', title: dayLimitText.title, icon: 'hourglass', path: '/day-limits' },
+  { permission: 'manageUsers', title: userText.title, detail: userText.hint, icon: 'people', path: '/users' },
+  {
+    permission: 'editTemplates',
+    title: templateText.title,
+    detail: templateText.hint,
+    icon: 'list',
+    path: '/templates',
+  },
+  {
+    permission: 'editTemplates',
+    title: dayLimitText.title,
+    detail: dayLimitText.hint,
+    icon: 'hourglass',
+    path: '/day-limits',
+  },
 ];
+
+function AppearanceRow() {
+  const { appearance: selectedAppearance, changeAppearance } = useTheme();
+  const { sheet, openSheet } = useSheet();
+  const change = useTask(changeAppearance);
+  const choices = Object.entries(APPEARANCE_ICONS).map(([appearance, icon]) => ({
+    role: 'radio',
+    isChecked: appearance === selectedAppearance,
+    icon,
+    title: profileText.appearances[appearance],
+    onPress: () => change.run(appearance),
+  }));
+  return (
+    <>
+      <Row
+        icon={APPEARANCE_ICONS[selectedAppearance]}
+        title={profileText.appearance}
+        detail={profileText.appearances[selectedAppearance]}
+        onPress={() => openSheet(MenuSheet, { title: profileText.appearance, choices })}
+      />
+      {sheet}
+    </>
+  );
+}
 
 function PhoneSection({ manifest }) {
   const queueCounts = useQueueCounts();
@@ -48,25 +86,7 @@ function PhoneSection({ manifest }) {
             : profileText.offlineUnitsPending
         }
       />
-    </Section>
-  );
-}
-
-function AppearanceSection() {
-  const { appearance: selectedAppearance, changeAppearance } = useTheme();
-  const change = useTask(changeAppearance);
-  return (
-    <Section title={profileText.appearance}>
-      {Object.entries(APPEARANCE_ICONS).map(([appearance, icon]) => (
-        <Row
-          key={appearance}
-          role="radio"
-          isChecked={appearance === selectedAppearance}
-          icon={icon}
-          title={profileText.appearances[appearance]}
-          onPress={() => change.run(appearance)}
-        />
-      ))}
+      <AppearanceRow />
     </Section>
   );
 }
@@ -93,11 +113,13 @@ export function ProfileScreen() {
         <UserCard user={user} />
         <PhoneSection manifest={manifestQuery.data} />
         <Section title={profileText.management}>
-          {MANAGEMENT_LINKS.filter(({ permission }) => hasPermission(user, permission)).map(({ title, icon, path }) => (
-            <Row key={path} icon={icon} title={title} onPress={() => router.navigate(path)} />
-          ))}
+          {MANAGEMENT_LINKS.filter(({ permission }) => hasPermission(user, permission)).map(
+            ({ title, detail, icon, path }) => (
+              <Row key={path} icon={icon} title={title} detail={detail} onPress={() => router.navigate(path)} />
+            ),
+          )}
         </Section>
-        <AppearanceSection />
+
         <SignOutButton />
       </ScrollContent>
     </Screen>

@@ -138,7 +138,8 @@ describe('profile', () => {
   test('keeps the chosen appearance after a restart', async () => {
     const { restartApp } = await renderApp({ client: server.managerClient, path: '/profile' });
     const waitForDarkTheme = () =>
-      waitFor(() => expect(screen.getByText('Dark')).toHaveStyle({ color: DARK_THEME.colors.text }));
+      waitFor(() => expect(screen.getByText('Appearance')).toHaveStyle({ color: DARK_THEME.colors.text }));
+    await pressButton('Appearance');
     await pressRole('radio', 'Dark');
     await waitForDarkTheme();
 

@@ -1,7 +1,7 @@
 // The bottom tab bar. Each tab is as wide as its label needs, so that all six fit a narrow phone.
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { CONTENT_COLUMN, RADII, SIZES, SPACING } from '../../constants/design.js';
+import { CONTENT_COLUMN, FONTS, RADII, SIZES, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useQueueCounts } from '../../hooks/queue.js';
 import { tabText } from '../../locales/common.js';
@@ -42,7 +42,7 @@ function Tab({ routeName, isSelected, unsentCount = 0, failedCount, onPress }) {
           <Icon name={`${icon}-outline`} size={22} />
         )}
         {unsentCount > 0 && (
-          <Badge size={18} style={[styles.badge, badgeColors]}>
+          <Badge size={20} style={[styles.badge, badgeColors]}>
             {unsentCount}
           </Badge>
         )}
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     height: 30,
     borderRadius: RADII.pill,
   },
-  badge: { position: 'absolute', top: -3, right: 0 },
+  badge: { position: 'absolute', top: -4, right: 0, fontFamily: FONTS.bold, fontSize: 12 },
 });

@@ -1,11 +1,12 @@
 // A user's name, address and role.
 import { ROLE_NAMES } from '@cellhaul/domain';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/design.js';
+import { RADII, SPACING } from '../../constants/design.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { userText } from '../../locales/accounts.js';
 import { Badge, BadgeRow } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
-import { IconTile } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 
 export function UserBadges({ user }) {
@@ -17,10 +18,23 @@ export function UserBadges({ user }) {
   );
 }
 
+function Avatar({ name }) {
+  const { background } = useTheme().tones.accent;
+  const initials = name.split(/\s+/, 2).map(([firstCharacter]) => firstCharacter);
+  return (
+    <View aria-hidden style={[styles.avatar, { backgroundColor: background }]}>
+      <Text variant="heading" tone="accent" maxFontSizeMultiplier={1}>
+        {initials.join('').toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
 export function UserCard({ user }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <IconTile name="person" tone="accent" size={56} />
+      {!isLargeText && <Avatar name={user.name} />}
       <View style={styles.text}>
         <Text variant="heading">{user.name}</Text>
         <Text selectable variant="detail" isSecondary>
@@ -34,5 +48,6 @@ export function UserCard({ user }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gutter },
+  avatar: { alignItems: 'center', justifyContent: 'center', width: 56, height: 56, borderRadius: RADII.pill },
   text: { flex: 1, gap: SPACING.tight },
 });
