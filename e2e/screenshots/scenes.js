@@ -84,6 +84,7 @@ export async function listScenes(client) {
     ['register-unit', 'warehouse', '/units/new'],
     ['register-unit-errors', 'warehouse', '/units/new', pressButtons('Register unit')],
     ['unit', 'admin', installing],
+    ['unit-blocked', 'engineer', blocked],
     ['unit-operating', 'engineer', operating],
     ['unit-menu', 'admin', installing, pressButtons('More actions')],
     ['unit-revert', 'admin', installing, pressButtons('More actions', 'Step back')],
@@ -122,6 +123,7 @@ export async function listScenes(client) {
     ['units-select', 'admin', '/units', pressButtons('More actions', 'Select units', 'Select all')],
     ['bulk-actions', 'admin', planned, pressButtons('Bulk actions')],
     ['bulk-ticks', 'admin', planned, pressButtons('Bulk actions', 'Tick items')],
+    ['bulk-shipments', 'admin', planned, pressButtons('Bulk actions', 'Add to shipment')],
     ['bulk-refusals', 'admin', tracked, pressButtons('Bulk actions', 'Add to shipment', /^SH-/)],
     [
       'receive',

@@ -1,4 +1,5 @@
 // Previews a document or a handover, and shares, saves or reviews it.
+import { DOCUMENT_TYPE_NAMES } from '@cellhaul/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 import { DocumentActions } from '../components/documents/DocumentActions.js';
@@ -41,7 +42,7 @@ function DocumentDetail({ unit, document, updatedAt }) {
 
   return (
     <Screen
-      title={unit.serial}
+      title={DOCUMENT_TYPE_NAMES[document.type]}
       actions={actions}
       updatedAt={updatedAt}
       footer={!unit.archivedAt && <DocumentActions unit={unit} document={document} shareAction={shareAction} />}
@@ -49,7 +50,7 @@ function DocumentDetail({ unit, document, updatedAt }) {
       <ScrollView style={styles.summary}>
         <Toolbar>
           <Section>
-            <DocumentRow unit={unit} document={document} />
+            <DocumentRow unit={unit} document={document} title={unit.serial} titleVariant="code" />
           </Section>
           <ReviewNotice document={document} />
         </Toolbar>

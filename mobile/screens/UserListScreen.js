@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { GroupedList } from '../components/layout/GroupedList.js';
 import { Screen } from '../components/layout/Screen.js';
 import { Toolbar } from '../components/layout/Toolbar.js';
+import { DetailList } from '../components/ui/DetailList.js';
 import { Row } from '../components/ui/Row.js';
 import { SearchField } from '../components/ui/SearchField.js';
 import { UserBadges } from '../components/users/UserCard.js';
@@ -10,21 +11,24 @@ import { usePermission } from '../contexts/UserContext.js';
 import { useCurrentTime, useSearchText } from '../hooks/timers.js';
 import { useUserList } from '../hooks/users.js';
 import { userText } from '../locales/accounts.js';
-import { joinDetails } from '../utils/formatting.js';
 
 function UserRow({ user, currentTime }) {
-  const detail = joinDetails(
-    user.role === 'engineer' && userText.openAssignments(user.openAssignmentCount),
-    userText.lastSynced(user.lastActiveAt, currentTime),
-  );
+  const details = [
+    user.role === 'engineer' && {
+      icon: 'battery-half-outline',
+      text: userText.openAssignments(user.openAssignmentCount),
+    },
+    { icon: 'sync', text: userText.lastSynced(user.lastActiveAt, currentTime) },
+  ];
   return (
     <Row
       icon="person"
       title={user.name}
       badge={<UserBadges user={user} />}
-      detail={detail}
       onPress={() => router.navigate(`/users/${user.id}`)}
-    />
+    >
+      <DetailList details={details} />
+    </Row>
   );
 }
 

@@ -53,7 +53,7 @@ describe('list and form', () => {
     const { reference } = await server.createShipment({ units: [await server.createUnit()], statuses });
     await renderApp({ client, path: '/shipments' });
     await findText(reference);
-    expect(screen.getByRole('button', { name: reference })).toHaveTextContent(/Ningde → FelixstoweDelivered1 unit/);
+    expect(screen.getByRole('button', { name: reference })).toHaveTextContent(/DeliveredNingde → Felixstowe1 unit/);
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Delivered' })[0]);
 

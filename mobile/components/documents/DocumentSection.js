@@ -21,7 +21,7 @@ export function isDocumentReplaced(document, unit) {
   return unit.documents.some(({ replacesDocumentId }) => replacesDocumentId === document.id);
 }
 
-export function DocumentRow({ unit, document, onPress }) {
+export function DocumentRow({ unit, document, ...rowProps }) {
   const upload = useQueuedAction(document.id);
   const state = getDocumentState(document);
   const detail = joinDetails(document.fileName, document.uploadedByName, formatDateTime(document.uploadedAt));
@@ -31,7 +31,7 @@ export function DocumentRow({ unit, document, onPress }) {
       icon={document.type === 'Handover' ? 'ribbon' : 'document-text'}
       title={DOCUMENT_TYPE_NAMES[document.type]}
       detail={detail}
-      onPress={onPress}
+      {...rowProps}
     >
       <BadgeRow>
         {upload ? (

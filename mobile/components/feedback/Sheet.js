@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_COLUMN, RADII, SPACING } from '../../constants/design.js';
+import { CONTENT_COLUMN, RADII, SIZES, SPACING } from '../../constants/design.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useBackButton } from '../../hooks/backButton.js';
 import { commonText } from '../../locales/common.js';
@@ -48,7 +48,7 @@ export function Sheet({ title, footer, isFullHeight, onClose, children }) {
         <Pressable
           aria-hidden
           onPress={() => onClose()}
-          style={[!isFullHeight && styles.fill, { minHeight: insets.top + 40 }]}
+          style={[!isFullHeight && styles.fill, { minHeight: insets.top + SIZES.row }]}
         />
         <Animated.View
           role="dialog"
@@ -67,7 +67,7 @@ export function Sheet({ title, footer, isFullHeight, onClose, children }) {
               {children}
             </ScrollView>
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, isFullHeight && styles.listFooter]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.small, paddingLeft: SPACING.card },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.small, paddingLeft: SPACING.gutter },
+  listFooter: { paddingTop: SPACING.medium },
   content: { gap: SPACING.medium, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
 });

@@ -70,6 +70,7 @@ export function GroupedList({ query, header, isFiltered, emptyState, getGroup, g
       refreshControl={<ScreenRefreshControl />}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

@@ -15,11 +15,12 @@ import { useShipmentMutations } from '../../hooks/shipments.js';
 import { bulkActionText, receiptText, scanSessionText } from '../../locales/bulkActions.js';
 import { checkpointText, shipmentText, statusChangeText } from '../../locales/shipments.js';
 import { MenuSheet } from '../feedback/MenuSheet.js';
+import { BadgeRow } from '../ui/Badge.js';
 import { Card, CardActions } from '../ui/Card.js';
 import { Notice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
 import { AddUnitsSheet } from './AddUnitsSheet.js';
-import { ShipmentBadges } from './ShipmentBadges.js';
+import { EtaBadge, ShipmentStatusBadge } from './ShipmentBadges.js';
 import { StatusChangeSheet } from './StatusChangeSheet.js';
 
 function canMarkDelivered(shipment) {
@@ -98,7 +99,10 @@ export function ShipmentHeaderCard({ shipment, openSheet }) {
 
   return (
     <Card>
-      <ShipmentBadges shipment={shipment} />
+      <BadgeRow>
+        <ShipmentStatusBadge status={shipment.status} hasIcon />
+        <EtaBadge shipment={shipment} />
+      </BadgeRow>
       <View>
         <Text selectable variant="largeCode">
           {shipment.reference}

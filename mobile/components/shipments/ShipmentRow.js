@@ -2,9 +2,9 @@
 import { SHIPMENT_STATUS_STYLES } from '../../constants/statusStyles.js';
 import { formatCount } from '../../locales/common.js';
 import { shipmentText } from '../../locales/shipments.js';
+import { Badge, BadgeRow } from '../ui/Badge.js';
 import { Row } from '../ui/Row.js';
-import { Text } from '../ui/Text.js';
-import { ShipmentBadges } from './ShipmentBadges.js';
+import { EtaBadge, ShipmentStatusBadge } from './ShipmentBadges.js';
 
 export function ShipmentRow({ shipment, onPress, children }) {
   return (
@@ -12,17 +12,15 @@ export function ShipmentRow({ shipment, onPress, children }) {
       {...SHIPMENT_STATUS_STYLES[shipment.status]}
       title={shipment.reference}
       titleVariant="code"
+      badge={<ShipmentStatusBadge status={shipment.status} />}
       detail={shipmentText.route(shipment)}
       onPress={onPress}
     >
-      <ShipmentBadges shipment={shipment}>
-        {shipment.unitCount !== undefined && (
-          <Text variant="detail" isSecondary>
-            {formatCount(shipment.unitCount, 'unit')}
-          </Text>
-        )}
+      <BadgeRow>
+        {shipment.unitCount !== undefined && <Badge label={formatCount(shipment.unitCount, 'unit')} />}
+        <EtaBadge shipment={shipment} />
         {children}
-      </ShipmentBadges>
+      </BadgeRow>
     </Row>
   );
 }
