@@ -8,6 +8,8 @@ const MACOS_EXECUTABLE_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
+// Without a GPU, Chromium would emulate one, which takes more CPU time than drawing directly.
+const RENDERING_ARGUMENTS = ['--disable-gpu', '--disable-software-rasterizer'];
 
 function findExecutable(commands) {
   return commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
@@ -27,8 +29,12 @@ export function getChromiumPath() {
 }
 
 /** Returns a headless Playwright browser. `launchOptions` are passed to `chromium.launch`. */
-export async function launchChromium(launchOptions) {
+export async function launchChromium({ args = [], ...launchOptions } = {}) {
   // Playwright is slow to load, and most starts of the development server never use it.
   const { chromium } = await import('playwright-core');
-  return chromium.launch({ executablePath: getChromiumPath(), ...launchOptions });
+  return chromium.launch({
+    executablePath: getChromiumPath(),
+    args: [...RENDERING_ARGUMENTS, ...args],
+    ...launchOptions,
+  });
 }

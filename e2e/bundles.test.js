@@ -1,6 +1,5 @@
 // Tests that the release bundles of the phone app compile, and hold nothing that exists only for development.
 import { readFile, rm } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DEMO_USERS } from '../dev/demo/names.js';
@@ -11,11 +10,6 @@ const API_URL = 'https://bundle-test.example.com';
 const TEST_LOGIN_DOMAIN = DEMO_USERS.admin.email.split('@')[1];
 // The Hermes compiler is not published for Linux on Arm.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
-const FORMAT_ARGUMENTS = ['--source-maps', '--no-minify', ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode'])];
-
-// `npm test` runs this file beside the other tests. At the lowest priority, it uses only the CPU time that they leave.
-setPriority(constants.priority.PRIORITY_LOW);
-const EXPORT_TIMEOUT_MS = 30 * 60 * 1000;
 
 // One export of both platforms would transform and minify PDF.js twice. A second export finds it in Metro's cache.
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
@@ -23,17 +17,19 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   let sourcePaths;
 
   beforeAll(async () => {
+    // The app's own modules are the same on both platforms, so Hermes compiles them once.
+    const bytecodeArguments = HAS_HERMES_COMPILER && platform === 'android' ? [] : ['--no-bytecode'];
     const exportDirectory = await exportProject({
       projectDirectory: MOBILE_PROJECT_DIRECTORY,
       apiUrl: API_URL,
-      exportArguments: ['--platform', platform, ...FORMAT_ARGUMENTS],
+      exportArguments: ['--platform', platform, '--source-maps', '--no-minify', ...bytecodeArguments],
     });
     const readExportedFile = (relativePath) => readFile(path.join(exportDirectory, relativePath));
     const bundlePath = JSON.parse(await readExportedFile('metadata.json')).fileMetadata[platform].bundle;
     bundleBytes = await readExportedFile(bundlePath);
     sourcePaths = JSON.parse(await readExportedFile(`${bundlePath}.map`)).sources;
     await rm(exportDirectory, { recursive: true });
-  }, EXPORT_TIMEOUT_MS);
+  });
 
   test('includes the production entry, the routes, the native adapters and the domain rules', () => {
     const expectedPaths = [

@@ -13,15 +13,16 @@ process.env.TZ = 'Asia/Tokyo';
 const { createTestServer } = await import('../server/__tests__/support/testServer.js');
 
 const browser = await launchChromium();
+const browserPage = await browser.newPage({ timezoneId: 'America/Los_Angeles' });
 const server = await createTestServer();
 afterAll(() => Promise.all([browser.close(), server.close()]));
 const fixtures = createHandoverFixtures(await server.createClient('manager'));
 const { createCertifiedUnit, updateEntry } = fixtures;
 const firstItem = await fixtures.findTemplateItem('Commissioning');
 
-async function printHandover(unit, pageOptions) {
+async function printHandover(unit) {
   const { html } = await fixtures.getHandover(unit);
-  return readPdfPages(await renderPdf(browser, html, pageOptions));
+  return readPdfPages(await renderPdf(browserPage, html));
 }
 
 /** Returns the text that WebKit prints too, which omits the footer. */
@@ -94,7 +95,7 @@ test('prints the same dates with the server in Asia/Tokyo and the phone in Ameri
   const unit = await createCertifiedUnit({ manufactureDate: '2026-03-01' });
   await updateEntry(unit, firstItem, { done: true, at: '2026-04-01T23:30:00Z' });
 
-  const text = (await printHandover(unit, { timezoneId: 'America/Los_Angeles' })).map((page) => page.text).join();
+  const text = (await printHandover(unit)).map((page) => page.text).join();
 
   expect(text).toContain('Manufactured 1 March 2026');
   expect(text).toContain('1 Apr 2026, 23:30 UTC');

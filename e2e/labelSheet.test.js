@@ -21,6 +21,7 @@ const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing
 prepareZXingModule({ overrides: { wasmBinary: await readFile(wasmPath) } });
 
 const browser = await launchChromium();
+const browserPage = await browser.newPage();
 afterAll(() => browser.close());
 const { warehouseClient, createSite, seedUnit, seedUnits } = await createTestContext();
 
@@ -80,7 +81,7 @@ describe.each([
   { paperSize: 'Letter', labelsPerSheet: 10, expectedSizeMm: [216, 279] },
 ])('$paperSize', ({ paperSize, labelsPerSheet, expectedSizeMm }) => {
   const stock = LABEL_STOCKS[paperSize];
-  const printLabels = async (labelledUnits) => renderPdf(browser, await getLabelHtml(labelledUnits, paperSize));
+  const printLabels = async (labelledUnits) => renderPdf(browserPage, await getLabelHtml(labelledUnits, paperSize));
 
   test('each code resolves to the unit of its label', async () => {
     const codes = await scanLabels(await printLabels(units), stock);
@@ -112,11 +113,9 @@ describe.each([
   });
 
   test('the longest text stays 2 mm inside its label', async () => {
-    const page = await browser.newPage();
-    onTestFinished(() => page.close());
-    await page.setContent(await getLabelHtml([units[2]], paperSize));
+    await browserPage.setContent(await getLabelHtml([units[2]], paperSize));
 
-    const text = await page.locator('.text').evaluate(({ scrollWidth, clientWidth, scrollHeight }) => ({
+    const text = await browserPage.locator('.text').evaluate(({ scrollWidth, clientWidth, scrollHeight }) => ({
       hasOverflow: scrollWidth > clientWidth,
       heightMm: (scrollHeight / 96) * 25.4,
     }));

@@ -1,8 +1,5 @@
 // Jest configuration: tests run on the native render tree, with real timers and real sockets.
-import { availableParallelism } from 'node:os';
-
-// Each worker runs a server with its own PostgreSQL connections.
-const MAX_WORKER_COUNT = 4;
+import { TEST_WORKER_COUNT } from '../test.config.js';
 
 // Name prefixes of the packages that publish ES modules, JSX or Flow, and therefore need Babel.
 const TRANSFORMED_PACKAGES = [
@@ -21,8 +18,9 @@ export default {
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
-  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  maxWorkers: TEST_WORKER_COUNT,
+  // React Native's mocks would otherwise retain the arguments of every call.
+  clearMocks: true,
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -1,14 +1,15 @@
 // Runs `expo export`, with a Metro cache that no other value of EXPO_PUBLIC_API_URL shares.
 import { hash } from 'node:crypto';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runExpoCli } from '../../dev/expoCli.js';
+import { TEST_WORKER_COUNT } from '../../test.config.js';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../.output', import.meta.url));
 // With V8's default of 16 MB, Babel spends a sixth of its time in garbage collection.
-const EXPORT_ENVIRONMENT = { EXPO_OFFLINE: '1', NODE_OPTIONS: '--max-semi-space-size=128' };
+const EXPORT_ENVIRONMENT = { EXPO_OFFLINE: '1', NODE_OPTIONS: '--max-semi-space-size=64' };
 
 /** Returns a new directory under OUTPUT_DIRECTORY that holds the export. An undefined `apiUrl` unsets the variable. */
 export async function exportProject({ projectDirectory, apiUrl, exportArguments }) {
@@ -17,8 +18,7 @@ export async function exportProject({ projectDirectory, apiUrl, exportArguments 
   await Promise.all([temporaryDirectory, OUTPUT_DIRECTORY].map((directory) => mkdir(directory, { recursive: true })));
   const exportDirectory = await mkdtemp(path.join(OUTPUT_DIRECTORY, 'export-'));
 
-  // By default Metro uses one of two cores.
-  const commonArguments = ['--output-dir', exportDirectory, '--max-workers', String(availableParallelism())];
+  const commonArguments = ['--output-dir', exportDirectory, '--max-workers', String(TEST_WORKER_COUNT)];
   try {
     await runExpoCli(['export', ...commonArguments, ...exportArguments], {
       cwd: projectDirectory,

@@ -1,6 +1,7 @@
 // TCP listeners on loopback, which occupy a port or count the connections to it.
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import getPort, { portNumbers } from 'get-port';
 
 export async function startListener() {
   let connectionCount = 0;
@@ -16,8 +17,8 @@ export async function startListener() {
   };
 }
 
-export async function findFreePorts(portCount) {
-  const listeners = await Promise.all(Array.from({ length: portCount }, startListener));
-  await Promise.all(listeners.map(({ close }) => close()));
-  return listeners.map(({ port }) => port);
+/** The ports are below the range from which the system assigns port 0, so a concurrent test cannot take one. */
+export function findFreePorts(portCount) {
+  const findFreePort = () => getPort({ host: '127.0.0.1', port: portNumbers(20_000, 29_999) });
+  return Promise.all(Array.from({ length: portCount }, findFreePort));
 }

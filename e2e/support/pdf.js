@@ -23,15 +23,10 @@ async function addFallbackFont(page) {
 }
 
 /** Returns the bytes of the PDF. Like iOS, it prints a background only where the style sheet demands it. */
-export async function renderPdf(browser, html, pageOptions) {
-  const page = await browser.newPage(pageOptions);
-  try {
-    await page.setContent(html);
-    await addFallbackFont(page);
-    return await page.pdf({ preferCSSPageSize: true });
-  } finally {
-    await page.close();
-  }
+export async function renderPdf(page, html) {
+  await page.setContent(html);
+  await addFallbackFont(page);
+  return page.pdf({ preferCSSPageSize: true });
 }
 
 /** Returns `{ bottom, top }` for each image, in points from the bottom of the page and before any clipping. */

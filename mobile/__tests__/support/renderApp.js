@@ -6,6 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { AppProvider } from '../../contexts/AppContext.js';
 import { SESSION_KEY } from '../../services/session.js';
 import { createAppProcess, setAppState } from './appProcess.js';
+import { findText } from './interactions.js';
 import { createPhone } from './phone.js';
 
 const routeContext = getMockContext(nodePath.join(__dirname, '../../app'));
@@ -28,7 +29,7 @@ export async function renderApp({ client, path = '/', phone } = {}) {
         <ExpoRoot context={routeContext} location={location} />
       </AppProvider>,
     );
-    await screen.findAllByText(/\w/);
+    await findText(/\w/);
   }
 
   function killApp() {

@@ -35,16 +35,24 @@ export const server = {
   },
   listMail: () => runCommand('listMail'),
   queryRows: (text, values) => runCommand('queryRows', text, values),
+  /** Replaces the server with one that has an empty database. */
+  async resetDatabase() {
+    await runCommand('replaceServer');
+    await connectClients();
+  },
 };
+
+async function connectClients() {
+  server.url = await runCommand('getUrl');
+  server.managerClient = await server.createClient('manager');
+  Object.assign(server, createFixtures(server.managerClient));
+}
 
 beforeAll(async () => {
   childProcess = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: [] });
   childProcess.on('message', (reply) => resolversByCommandId.get(reply.id)(reply));
   exitPromise = once(childProcess, 'exit').then(([code]) => ({ errorMessage: `the server exited with code ${code}` }));
-
-  server.url = await runCommand('getUrl');
-  server.managerClient = await server.createClient('manager');
-  Object.assign(server, createFixtures(server.managerClient));
+  await connectClients();
 });
 
 afterAll(async () => {

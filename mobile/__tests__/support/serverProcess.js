@@ -1,11 +1,15 @@
 // The child process that runs the test server. Jest cannot load the server's ES modules into a test's own process.
 import { createTestServer } from '../../../server/__tests__/support/testServer.js';
 
-const server = await createTestServer();
+let server = await createTestServer();
 
 const COMMANDS = {
   getUrl: () => server.url,
-  createClient: server.createClient,
+  async replaceServer() {
+    await server.close();
+    server = await createTestServer();
+  },
+  createClient: (role, fields) => server.createClient(role, fields),
   listMail: () => server.mailer.messages,
   async queryRows(text, values) {
     const { rows } = await server.pool.query(text, values);
@@ -22,5 +26,5 @@ process.on('message', async ({ id, command, parameters }) => {
 });
 
 // The channel also disconnects when Jest is killed, so the temporary database is dropped then too.
-if (process.connected) process.on('disconnect', server.close);
+if (process.connected) process.on('disconnect', () => server.close());
 else await server.close();

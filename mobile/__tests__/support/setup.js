@@ -27,6 +27,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 Object.assign(globalThis, globalThis.nodeGlobals);
 AppState.currentState = 'active';
 configure({ asyncUtilTimeout: 15_000 });
+// React captures a stack trace for each element that it creates, and Jest sets a limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 beforeEach(() => {
   // Responses, socket events and timers update state at any time, so no act() scope can enclose those updates.

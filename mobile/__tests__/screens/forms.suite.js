@@ -1,8 +1,4 @@
-/**
- * What all screens share: validation, leaving a form, double taps, a slow server, calendar dates and deep links.
- *
- * @jest-environment-options {"timeZone": "America/Los_Angeles"}
- */
+// What all screens share: validation, leaving a form, double taps, a slow server, calendar dates and deep links.
 import { screen, waitFor } from '@testing-library/react-native';
 import { countScreens, enterSpecifications, mockBackButton, pressTwice } from '../support/controls.js';
 import { enterText, findText, listTexts, pressButton, waitUntilAbsent } from '../support/interactions.js';

@@ -37,6 +37,7 @@ describe('receiving', () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     device.setStorageFull(true);
   }
+  afterEach(() => console.warn.mockRestore?.());
 
   function findReceipts(shipment) {
     return waitFor(async () => {
