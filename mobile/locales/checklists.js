@@ -28,6 +28,7 @@ export const checklistText = {
   itemActions: 'Note, photo and more',
   addNote: 'Add note',
   editNote: 'Edit note',
+  earlierNote: 'Earlier note',
   notApplicable: 'Not applicable',
   markNotApplicable: 'Mark not applicable',
   markApplicable: 'Mark as applicable again',

@@ -28,22 +28,22 @@ const ICONS_BY_RECORD_TYPE = {
 const FORMATTERS_BY_FIELD = {
   capacityKwh: (value) => formatQuantity(value, 'kWh'),
   powerKw: (value) => formatQuantity(value, 'kW'),
-  measuredValue: formatNumber,
+  measuredValue: (value, { unitSymbol }) => (unitSymbol ? formatQuantity(value, unitSymbol) : formatNumber(value)),
   manufactureDate: formatCalendarDate,
   qrCode: formatCode,
   stage: (stage) => STAGE_NAMES[stage],
   type: (type) => DOCUMENT_TYPE_NAMES[type],
 };
 
-function formatValue(fieldName, value) {
+function formatValue(fieldName, values) {
+  const value = values[fieldName];
   if (value === null || typeof value === 'boolean') return auditText.values[value];
-  return FORMATTERS_BY_FIELD[fieldName]?.(value) ?? value;
+  return FORMATTERS_BY_FIELD[fieldName]?.(value, values) ?? value;
 }
 
 function describeChange({ oldValues, newValues }, fieldName) {
-  const oldValue = oldValues[fieldName] ?? null;
-  const values = oldValue === null ? [newValues[fieldName]] : [oldValue, newValues[fieldName]];
-  return `${auditText.fields[fieldName]}: ${values.map((value) => formatValue(fieldName, value)).join(' → ')}`;
+  const versions = oldValues[fieldName] == null ? [newValues] : [oldValues, newValues];
+  return `${auditText.fields[fieldName]}: ${versions.map((values) => formatValue(fieldName, values)).join(' → ')}`;
 }
 
 function AuditRow({ record }) {

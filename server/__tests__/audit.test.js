@@ -64,6 +64,18 @@ test('keeps the text of a checklist note that is replaced', async () => {
   ]);
 });
 
+test('records each reading of a retest with its unit', async () => {
+  const unit = await seedUnit();
+
+  await updateEntry(unit, { measuredValue: 30 });
+  await updateEntry(unit, { measuredValue: 28 });
+
+  expect((await listRecords(unit))[0]).toMatchObject({
+    oldValues: { measuredValue: 30, unitSymbol: '%' },
+    newValues: { measuredValue: 28, unitSymbol: '%' },
+  });
+});
+
 test('records a checklist reset', async () => {
   const unit = await seedUnit({ stage: 'InTransit' });
 

@@ -11,6 +11,14 @@ import { applyChecklistResets } from './resets.js';
 
 const AUDITED_FIELDS = ['done', 'note', 'notApplicableReason', 'measuredValue'];
 
+/** A changed reading is recorded with its unit, because the item's unit can change later. */
+function getAuditedValues(oldEntry, newEntry) {
+  const { oldValues, newValues } = getChangedValues(oldEntry, newEntry, AUDITED_FIELDS);
+  if (oldValues.measuredValue != null) oldValues.unitSymbol = oldEntry.item.measurement?.unitSymbol;
+  if (newValues.measuredValue != null) newValues.unitSymbol = newEntry.item.measurement?.unitSymbol;
+  return { oldValues, newValues };
+}
+
 export async function listEntries(database, { user, unitId, ...filters }) {
   await getReadableUnit(database, { user, unitId });
   return listEntryPage(database, { unitId, ...filters });
@@ -34,7 +42,7 @@ export async function saveEntryChanges(transaction, { user, changes }) {
     recordId: updatedEntry.id,
     unitId: updatedEntry.unitId,
     subject: updatedEntry.item.text,
-    ...getChangedValues(changes[index].entry ?? { done: false }, updatedEntry, AUDITED_FIELDS),
+    ...getAuditedValues(changes[index].entry ?? { done: false }, updatedEntry),
   }));
   await insertAuditRecords(transaction, user, auditRecords);
   await markUnitsUpdated(transaction, [...new Set(changes.map(({ unit }) => unit))]);

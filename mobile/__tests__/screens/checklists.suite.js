@@ -124,6 +124,18 @@ test('adds a note without ticking the item', async () => {
   await waitForEntry(unit, { note: 'Заземление проверено', done: false });
 });
 
+test("shows a note that another user has replaced as an earlier note, with its author's name", async () => {
+  const unit = await createAssignedUnit('DcInstallation');
+  const [{ id: itemId }] = await server.listTemplateItems(unit.stage);
+  await engineerClient.put('/checklist-entries', { unitId: unit.id, itemId, note: 'Tag 41' });
+  await server.managerClient.put('/checklist-entries', { unitId: unit.id, itemId, note: 'Tag 42' });
+
+  await renderApp({ client: engineerClient, path: `/units/${unit.id}/checklist` });
+
+  await findText('Tag 41');
+  expect(screen.getByText(/^Earlier note/)).toHaveTextContent(engineerClient.user.name, { exact: false });
+});
+
 describe('readings', () => {
   test('reads 0,8 as 0.8, which fails a minimum of 1 MΩ', async () => {
     const { unit } = await openChecklist();

@@ -1,5 +1,5 @@
-// What has been recorded for a checklist item: readings, latest first, the note and the photos.
-import { isWithinLimits } from '@cellhaul/domain';
+// What has been recorded for a checklist item: readings, latest first, the notes and the photos.
+import { getEntryNotes, isWithinLimits } from '@cellhaul/domain';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/design.js';
 import { checklistText, readingText } from '../../locales/checklists.js';
@@ -28,9 +28,25 @@ function Reading({ reading, measurement, isLatest, hasAttribution }) {
   );
 }
 
+function Note({ note: { text, isReplaced, byUserName, at } }) {
+  return (
+    <View>
+      <Text variant="detail" isSecondary={isReplaced}>
+        {text}
+      </Text>
+      {at && (
+        <Text variant="caption" isSecondary>
+          {joinDetails(isReplaced && checklistText.earlierNote, byUserName, formatDateTime(at))}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function EntryEvidence({ entry, onRemovePhoto }) {
-  const { readings, note, notApplicableReason, photoUrls } = entry;
-  if (readings.length + photoUrls.length === 0 && !note && !notApplicableReason) return null;
+  const { readings, notApplicableReason, photoUrls } = entry;
+  const notes = getEntryNotes(entry);
+  if (readings.length + notes.length + photoUrls.length === 0 && !notApplicableReason) return null;
 
   return (
     <View style={styles.evidence}>
@@ -44,7 +60,9 @@ export function EntryEvidence({ entry, onRemovePhoto }) {
         />
       ))}
       {notApplicableReason && <Text variant="detail">{`${checklistText.notApplicable}: ${notApplicableReason}`}</Text>}
-      {note && <Text variant="detail">{note}</Text>}
+      {notes.map((note, index) => (
+        <Note key={index} note={note} />
+      ))}
       <PhotoStrip photoUrls={photoUrls} onRemove={onRemovePhoto} />
     </View>
   );
