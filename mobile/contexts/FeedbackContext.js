@@ -15,10 +15,10 @@ const FeedbackContext = createContext(null);
 function createFeedback({ haptics, linking, setToast, setConfirmation }) {
   let toastCount = 0;
 
-  function showToast(message, action) {
+  function showToast(message, { action, isSuccess } = {}) {
     announceMessage(message);
     toastCount += 1;
-    setToast({ id: toastCount, message, action });
+    setToast({ id: toastCount, message, action, isSuccess });
   }
 
   function getErrorAction(error, onRetry) {
@@ -29,7 +29,11 @@ function createFeedback({ haptics, linking, setToast, setConfirmation }) {
   return {
     showSuccess(message) {
       haptics.signalSuccess();
-      showToast(message);
+      showToast(message, { isSuccess: true });
+    },
+    /** A warning or an error stays until its timeout. */
+    dismissSuccess() {
+      setToast((toast) => (toast?.isSuccess ? null : toast));
     },
     showWarning(message) {
       haptics.signalWarning();
@@ -38,7 +42,7 @@ function createFeedback({ haptics, linking, setToast, setConfirmation }) {
     /** The toast offers `onRetry` when repeating the operation can succeed. */
     showError(error, onRetry) {
       haptics.signalError();
-      showToast(getErrorMessage(error), getErrorAction(error, onRetry));
+      showToast(getErrorMessage(error), { action: getErrorAction(error, onRetry) });
     },
     /** Resolves true if the user confirms. `question` is `{ title, message, confirmLabel }`. */
     askConfirmation(question) {

@@ -48,6 +48,7 @@ export const bulkActionText = {
     "They leave all lists and counts, and their serials become free. Their history is kept. This can't be undone.",
   confirmArchive: (count) => `Archive ${formatCount(count, 'unit')}`,
   succeeded: (count) => `Done for ${formatCount(count, 'unit')}`,
+  opened: 'Opened',
   refused: (count) => `${formatCount(count, 'unit')} refused`,
 };
 

@@ -1,8 +1,9 @@
-// Selecting many units, and the bulk actions on them.
+// The bulk actions on selected units.
 import { screen, waitFor } from '@testing-library/react-native';
-import { mockBackButton, pressTwice } from '../support/controls.js';
+import { pressTwice } from '../support/controls.js';
 import { enterText, findRole, findText, pressButton, pressRole, waitUntilAbsent } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
+import { createUnits, selectUnits } from '../support/selection.js';
 import { server } from '../support/server.js';
 
 let engineerClient;
@@ -11,36 +12,12 @@ beforeAll(async () => {
   engineerClient = await server.createClient('engineer', { name: 'First Engineer' });
 });
 
-/** Creates one unit at each of `stages`, with empty checklists. */
-async function createUnits(stages, fields) {
-  const units = [];
-  for (const stage of stages) units.push(await server.createUnitWithoutHistory({ stage, ...fields }));
-  return units;
-}
-
 function getUnits(units) {
   return Promise.all(units.map(({ id }) => server.getUnit(id)));
 }
 
 async function getStages(units) {
   return (await getUnits(units)).map(({ stage }) => stage);
-}
-
-/** Opens the list of a new site that has only `units`. */
-async function openUnitMenu(units, client = server.managerClient) {
-  const { id: siteId } = await server.createSite();
-  await server.managerClient.post('/bulk-actions/set-site', { siteId, unitIds: units.map(({ id }) => id) });
-  const app = await renderApp({ client, path: `/units/filtered?siteId=${siteId}&siteName=Depot` });
-  await findText(units[0].serial);
-  await pressButton('More actions');
-  return app;
-}
-
-async function selectUnits(units, client) {
-  const app = await openUnitMenu(units, client);
-  for (const name of ['Select units', 'Select all', `Continue with ${units.length}`]) await pressButton(name);
-  await findText('Attach document');
-  return app;
 }
 
 async function tickDispatchItems(unitCount) {
@@ -59,80 +36,6 @@ async function repeatAfterLostResponse({ proxy, goOnline }, buttonName) {
   await pressButton(buttonName);
 }
 
-describe('selecting', () => {
-  test('adds "Select all" to the units that were selected under another search', async () => {
-    const units = await createUnits(['Packed', 'Packed', 'Packed']);
-    await openUnitMenu(units);
-    await pressButton('Select units');
-    await pressRole('checkbox', units[0].serial);
-
-    await enterText(/^Search/, units[1].serial);
-    await waitUntilAbsent(units[0].serial);
-    await pressButton('Select all');
-
-    expect(await findText('Continue with 2')).toBeVisible();
-  });
-
-  test('applies "Select all" to the new search while the previous rows are still shown', async () => {
-    const units = await createUnits(['Packed', 'Packed']);
-    const { proxy } = await openUnitMenu(units);
-    await pressButton('Select units');
-    proxy.holdResponses(({ query }) => query.search && !query.limit);
-    await enterText(/^Search/, units[1].serial);
-    await waitFor(() => expect(proxy.requests.some(({ query }) => query.search)).toBe(true));
-
-    await pressButton('Select all');
-
-    expect(await findText('Continue with 1')).toBeVisible();
-  });
-
-  test("leaves the selection mode on Android's back button", async () => {
-    const pressBackButton = mockBackButton();
-    await openUnitMenu(await createUnits(['Packed']));
-    await pressButton('Select units');
-
-    pressBackButton();
-
-    expect(screen.queryByText('Select all')).toBeNull();
-  });
-
-  test('names pasted serials that match no unit, and continues only with the text as submitted', async () => {
-    const units = await createUnits(['Packed', 'Packed']);
-    await openUnitMenu(units);
-    await pressButton('Paste serials');
-    await enterText('Serial numbers', `${units[0].serial}\r\nTYPO-1`);
-    await pressButton('Find units');
-    await findText('Not found among your units: TYPO-1');
-
-    await enterText('Serial numbers', `${units[0].serial}\r\nTYPO-1, ${units[1].serial.toLowerCase()}`);
-
-    expect(screen.queryByText('Continue with 1')).toBeNull();
-    await pressButton('Find units');
-    await pressButton('Continue with 2');
-    await findText('2 units selected');
-  });
-
-  test('follows a unit whose serial is corrected, not the new unit that takes the serial', async () => {
-    const units = await createUnits(['Packed', 'Packed']);
-    const { goOffline, goOnline } = await selectUnits(units);
-
-    goOffline();
-    await server.managerClient.patch(`/units/${units[0].id}`, { serial: 'CORRECTED-1' });
-    await server.createUnit({ serial: units[0].serial });
-    goOnline();
-
-    await findText('CORRECTED-1');
-    expect(screen.getByText('2 units selected')).toBeVisible();
-  });
-
-  test('offers an engineer only the actions of that role', async () => {
-    await selectUnits(await createUnits(['Dispatched'], { engineerId: engineerClient.user.id }), engineerClient);
-
-    const forbiddenLabels = /^(Add to shipment|Set site|Assign engineer|Print labels|Step back|Archive)$/;
-    expect(screen.queryAllByText(forbiddenLabels)).toEqual([]);
-  });
-});
-
 describe('stages', () => {
   test('reports a unit that the checklist gate refuses, and leads to its checklist', async () => {
     const units = await createUnits(['Dispatched', 'Dispatched']);
@@ -146,6 +49,18 @@ describe('stages', () => {
 
     await findText('Finish 2 highlighted items before advancing');
     expect(await getStages(units)).toEqual(['PreInstallation', 'Dispatched']);
+  });
+
+  test('marks the refused unit that the user has opened', async () => {
+    const units = await createUnits(['Dispatched', 'Dispatched']);
+    await selectUnits(units);
+    for (const name of ['Advance to Pre-Installation', 'Advance 2 units']) await pressButton(name);
+    await findText('2 units refused');
+
+    for (const name of [units[1].serial, 'Back']) await pressButton(name);
+
+    expect(await findRole('button', 'Opened')).toHaveTextContent(units[1].serial, { exact: false });
+    expect(screen.getAllByText('Opened')).toHaveLength(1);
   });
 
   test('advances only the units of the chosen stage', async () => {
@@ -213,7 +128,7 @@ describe('stages', () => {
     await pressButton('Advance to Pre-Installation');
     await pressButton('Advance 2 units');
     await findRole('button', 'Advance to Civil Installation');
-    proxy.holdResponses(({ path }) => path === '/bulk-actions/resolve-codes');
+    proxy.holdResponses(({ path }) => path === '/offline/units');
     goOnline();
 
     await waitFor(async () => expect(await listKeys('queue:')).toEqual([]));
@@ -251,6 +166,17 @@ describe('other actions', () => {
 
     await findText('Done for 2 units');
     expect(await getUnits(units)).toMatchObject(Array(2).fill({ shipmentId: shipment.id }));
+  });
+
+  test("opening the next sheet dismisses the last action's toast", async () => {
+    const shipment = await server.createShipment();
+    await selectUnits(await createUnits(['Packed']));
+    for (const name of ['Add to shipment', shipment.reference]) await pressButton(name);
+    await findText('Done for 1 unit');
+
+    await pressButton('Set site');
+
+    expect(screen.queryByText('Done for 1 unit', { includeHiddenElements: true })).toBeNull();
   });
 
   test("sets the site of a shipment's units", async () => {

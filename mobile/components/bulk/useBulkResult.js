@@ -1,5 +1,6 @@
 // Reports the result of an action on many units: a toast, or a sheet that says which units were refused and why.
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useAdapters } from '../../contexts/AppContext.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useSheet } from '../../hooks/sheets.js';
@@ -9,26 +10,34 @@ import { unitText } from '../../locales/units.js';
 import { sortItems } from '../../utils/collections.js';
 import { Sheet } from '../feedback/Sheet.js';
 import { GroupedList } from '../layout/GroupedList.js';
+import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 import { Row } from '../ui/Row.js';
 
-function RefusalRow({ refusal: { unitId, serial, code, message } }) {
-  const path = code === 'CHECKLIST_INCOMPLETE' ? `/units/${unitId}/checklist?isBlocked=true` : `/units/${unitId}`;
+function RefusalRow({ refusal, isOpened, onOpen }) {
   return (
     <Row
       icon="close-circle"
       tone="danger"
-      title={serial ?? unitText.title}
+      title={refusal.serial ?? unitText.title}
       titleVariant="code"
-      detail={message}
-      onPress={unitId && (() => router.navigate(path))}
+      badge={isOpened && <Badge label={bulkActionText.opened} tone="neutral" icon="eye" />}
+      detail={refusal.message}
+      onPress={refusal.unitId && (() => onOpen(refusal))}
     />
   );
 }
 
 function BulkResultSheet({ succeededUnitIds, refusals, onClose }) {
   const succeededCount = succeededUnitIds.length;
+  const [openedUnitIds, setOpenedUnitIds] = useState([]);
+
+  function openUnit({ unitId, code }) {
+    setOpenedUnitIds([...openedUnitIds, unitId]);
+    router.navigate(code === 'CHECKLIST_INCOMPLETE' ? `/units/${unitId}/checklist?isBlocked=true` : `/units/${unitId}`);
+  }
+
   return (
     <Sheet
       isFullHeight
@@ -44,7 +53,9 @@ function BulkResultSheet({ succeededUnitIds, refusals, onClose }) {
           )
         }
         getKey={({ unitId, serial }) => unitId ?? serial}
-        renderItem={(refusal) => <RefusalRow refusal={refusal} />}
+        renderItem={(refusal) => (
+          <RefusalRow refusal={refusal} isOpened={openedUnitIds.includes(refusal.unitId)} onOpen={openUnit} />
+        )}
       />
     </Sheet>
   );
