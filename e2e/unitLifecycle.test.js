@@ -237,7 +237,7 @@ test('the manager verifies the certificate, puts the unit into operation and gen
   await pressButton(page, 'Advance stage');
   await waitForStage('ActiveOperation');
   await pressButton(page, 'Handover');
-  await page.locator('canvas').first().waitFor();
+  await page.getByTitle('PDF').waitFor();
 
   const { documents, stageEvents } = await getUnit();
   expect(documents[0]).toMatchObject({ type: 'Handover', isDraft: false, isOutdated: false });

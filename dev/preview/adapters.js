@@ -1,10 +1,10 @@
 // Browser implementations of the app's adapters, with the interface of `nativeAdapters`.
-import { PdfViewer } from '@cellhaul/mobile/adapters/PdfViewer.js';
 import { camera } from './camera.js';
 import { DateTimePicker } from './DateTimePicker.js';
 import { createFilesAdapter, downloadFile } from './files.js';
 import { location } from './location.js';
 import { MapView } from './MapView.js';
+import { PdfViewer } from './PdfViewer.js';
 import { documentPicker, imagePicker } from './pickers.js';
 import { secureStore, storage } from './storage.js';
 
