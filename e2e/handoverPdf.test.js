@@ -3,20 +3,18 @@ import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { launchChromium } from '../dev/chromium.js';
 import { createHandoverFixtures } from '../server/__tests__/support/handoverFixtures.js';
+import { createTestServer } from '../server/__tests__/support/testServer.js';
 import { readPdfPages, renderPdf } from './support/pdf.js';
 
 const MARGIN_PT = (14 / 25.4) * 72;
 const PAGE_FOOTER = /(Draft · )?Handover record \S+ · Revision \w{12}|Page \d+ of \d+/g;
-
-// The server's modules create their date formats when they load.
-process.env.TZ = 'Asia/Tokyo';
-const { createTestServer } = await import('../server/__tests__/support/testServer.js');
 
 const browser = await launchChromium();
 const browserPage = await browser.newPage({ timezoneId: 'America/Los_Angeles' });
 const server = await createTestServer();
 afterAll(() => Promise.all([browser.close(), server.close()]));
 const fixtures = createHandoverFixtures(await server.createClient('manager'));
+await fixtures.retireItemsBefore('DcInstallation');
 const { createCertifiedUnit, updateEntry } = fixtures;
 const firstItem = await fixtures.findTemplateItem('Commissioning');
 

@@ -8,8 +8,11 @@ export default defineConfig({
     name: 'e2e',
     include: ['e2e/*.test.js', 'dev/__tests__/*.test.js'],
     setupFiles: ['e2e/support/setup.js'],
-    // Metro and Chromium each use every core, so parallel test files would only cause timeouts.
+    // Parallel files would each export the preview. In one worker, they also share their imports.
     fileParallelism: false,
+    isolate: false,
+    // A server that is not in UTC, nor in the browser's time zone, must still print the same dates.
+    env: { TZ: 'Asia/Tokyo' },
     testTimeout: 120_000,
     hookTimeout: 600_000,
     expect: { poll: { timeout: 15_000 } },

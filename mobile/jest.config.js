@@ -19,8 +19,6 @@ export default {
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   maxWorkers: TEST_WORKER_COUNT,
-  // React Native's mocks would otherwise retain the arguments of every call.
-  clearMocks: true,
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -12,6 +12,11 @@ import './support/renderApp.js';
 import './support/services.js';
 import { server } from './support/server.js';
 
+// React Native's mocks would otherwise retain the arguments of every call.
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
 for (const fileName of readdirSync(path.join(__dirname, 'screens'))) {
   describe(path.basename(fileName, '.suite.js'), () => {
     beforeAll(server.resetDatabase);

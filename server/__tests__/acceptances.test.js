@@ -8,6 +8,7 @@ const server = await createTestServer();
 afterAll(server.close);
 const managerClient = await server.createClient('manager');
 const fixtures = createHandoverFixtures(managerClient);
+await fixtures.retireItemsBefore('Commissioning');
 const { createHandover, postAcceptance } = fixtures;
 const site = await fixtures.createSite();
 const firstUnit = await fixtures.createCommissionedUnit({ serial: 'BX-0001', siteId: site.id });

@@ -32,12 +32,11 @@ describe('receiving', () => {
     return { ...(await openScanner(path, client)), shipment, path, units, serial: units[0].serial };
   }
 
-  function fillStorage(device) {
-    // The cache logs each write that fails.
+  // With full storage, the cache logs each write that fails.
+  beforeAll(() => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
-    device.setStorageFull(true);
-  }
-  afterEach(() => console.warn.mockRestore?.());
+  });
+  afterAll(() => console.warn.mockRestore());
 
   function findReceipts(shipment) {
     return waitFor(async () => {
@@ -84,7 +83,7 @@ describe('receiving', () => {
   test('refuses a scan that full storage cannot keep, and keeps the earlier ones', async () => {
     const { adapters, device, units } = await startReceiving();
     await enterCode(units[0].serial);
-    fillStorage(device);
+    device.setStorageFull(true);
 
     await enterCode(units[1].serial, new RegExp(`^${units[1].serial}: Not saved`));
 
@@ -95,7 +94,7 @@ describe('receiving', () => {
   test('keeps the scans when full storage cannot keep the receipt', async () => {
     const { device, restartApp, path, serial } = await startReceiving();
     await enterCode(serial);
-    fillStorage(device);
+    device.setStorageFull(true);
 
     await pressButton('Finish');
     await pressButton('Save receipt');

@@ -4,11 +4,14 @@ import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup.js';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
-// Reanimated's mock lacks useReducedMotion. It is extended in place because expo-router/testing-library loads it too.
+// Reanimated's own mock loads the whole library. It is replaced at its path, because expo-router/testing-library uses it.
 jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
+  __esModule: true,
+  default: { View: jest.requireActual('react-native').View, createAnimatedComponent: (Component) => Component },
+  useAnimatedStyle: (getStyle) => getStyle(),
+  useEvent: () => undefined,
   useReducedMotion: () => false,
+  useSharedValue: (value) => ({ value, get: () => value }),
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock(

@@ -10,6 +10,7 @@ const server = await createTestServer();
 afterAll(server.close);
 const managerClient = await server.createClient('manager');
 const fixtures = createHandoverFixtures(managerClient);
+await fixtures.retireItemsBefore('DcInstallation');
 const { createCommissionedUnit, createHandover, createSite, createUnit } = fixtures;
 
 async function listReadiness(site, query = '') {

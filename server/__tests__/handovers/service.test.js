@@ -11,6 +11,7 @@ afterAll(server.close);
 const managerClient = await server.createClient('manager');
 const engineerClient = await server.createClient('engineer');
 const fixtures = createHandoverFixtures(managerClient);
+await fixtures.retireItemsBefore('DcInstallation');
 const { createCertifiedUnit, createCommissionedUnit, createDocument, createHandover, getHandover, getUnit } = fixtures;
 const commissioningItem = await fixtures.findTemplateItem('Commissioning');
 const insulationItem = await fixtures.findTemplateItem('DcInstallation', 'insulation resistance');

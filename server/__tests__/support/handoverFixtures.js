@@ -1,5 +1,6 @@
 // Extends the fixtures with commissioned units, handovers and acceptances.
 import { randomUUID } from 'node:crypto';
+import { FIRST_STAGE, getPreviousStage, getStageRange } from '@cellhaul/domain';
 import { createPdfFile, JPEG_FILE } from './files.js';
 import { createFixtures, getSuccessBody } from './fixtures.js';
 
@@ -43,6 +44,15 @@ export function createHandoverFixtures(client) {
     return getSuccessBody(client.post(`/documents/${document.id}/reject`, { reason: 'Wrong unit' }));
   }
 
+  /** Empties the checklists before `firstKeptStage`, so that creating a unit at a later stage takes fewer requests. */
+  async function retireItemsBefore(firstKeptStage) {
+    for (const stage of getStageRange(FIRST_STAGE, getPreviousStage(firstKeptStage))) {
+      for (const { id } of await fixtures.listTemplateItems(stage)) {
+        await getSuccessBody(client.post(`/checklist-template-items/${id}/retire`));
+      }
+    }
+  }
+
   /** Returns a unit at Commissioning with an empty checklist, and its verified `certificate`. */
   async function createCertifiedUnit(fields) {
     const unit = await fixtures.createUnit({ stage: 'Commissioning', ...fields });
@@ -77,6 +87,7 @@ export function createHandoverFixtures(client) {
     updateEntry,
     addPhoto,
     rejectDocument,
+    retireItemsBefore,
     createCertifiedUnit,
     createCommissionedUnit,
     getHandover,
