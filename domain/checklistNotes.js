@@ -13,8 +13,15 @@ export function isStaleNote(entry, writtenAt) {
   return getEntryNotes(entry).some(({ at }) => Date.parse(at) > Date.parse(writtenAt));
 }
 
-function hasLines(text, lines) {
-  return `\n${text}\n`.includes(`\n${lines}\n`);
+/** Returns `text` without the lines of `note`, wherever they are, or null when it lacks one of them. */
+function removeNoteLines(text, note) {
+  const lines = text.split('\n');
+  for (const line of note.text.split('\n').filter((noteLine) => noteLine.trim())) {
+    const index = lines.findIndex((candidate) => candidate.trim() === line.trim());
+    if (index === -1) return null;
+    lines.splice(index, 1);
+  }
+  return lines.join('\n').trim();
 }
 
 /** Replaces the first run of whole lines in `text` that equals `lines`. A null `newLines` removes it. */
@@ -22,11 +29,11 @@ export function replaceNoteLines(text, lines, newLines) {
   return `\n${text}\n`.replace(`\n${lines}\n`, () => (newLines ? `\n${newLines}\n` : '\n')).trim();
 }
 
-/** Marks the notes that `editedText` lacks as replaced. The edit supersedes the current notes of its own author. */
+/** Marks the notes that `editedText` lacks as replaced. An author's own note is dropped when the edit changes it. */
 function getNotesKeptByEdit(notes, editedText, authorId) {
   return notes.flatMap((note) => {
-    const isReplaced = !hasLines(editedText, note.text);
-    const isKept = note.byUserId !== authorId || (note.isReplaced && isReplaced);
+    const isReplaced = removeNoteLines(editedText, note) === null;
+    const isKept = note.byUserId !== authorId || note.isReplaced === isReplaced;
     return isKept ? [{ ...note, isReplaced }] : [];
   });
 }
@@ -42,7 +49,7 @@ export function applyNoteUpdate(entry, note, attribution) {
   const keptNotes = isStale ? oldNotes : getNotesKeptByEdit(oldNotes, sentText, attribution.byUserId);
 
   // The app sends the whole text, including the words that already have an author.
-  const text = keptNotes.reduce((remainder, keptNote) => replaceNoteLines(remainder, keptNote.text, null), sentText);
+  const text = keptNotes.reduce((remainder, keptNote) => removeNoteLines(remainder, keptNote) ?? remainder, sentText);
   if (!text) return { note: isStale ? entry.note : note, notes: keptNotes };
 
   const notes = [...keptNotes, { text, isReplaced: false, ...attribution }];

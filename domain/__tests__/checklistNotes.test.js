@@ -64,6 +64,32 @@ test('words that an edit sends back keep their author', () => {
   ]);
 });
 
+test('each line of an exchange keeps its own author and time', () => {
+  const updates = [
+    [engineer, 10, { note: 'Tag 41\nSeal broken\nReplaced' }],
+    [manager, 11, { note: 'Tag 41\nSeal broken\nReplaced\nChecked' }],
+  ];
+
+  expect(applyUpdates(updates, sharedEntry).notes).toMatchObject([
+    { text: 'Tag 41', byUserId: engineer.id, at: getTime(8) },
+    { text: 'Seal broken', byUserId: manager.id, at: getTime(9) },
+    { text: 'Replaced', byUserId: engineer.id, at: getTime(10) },
+    { text: 'Checked', byUserId: manager.id, at: getTime(11) },
+  ]);
+});
+
+test("a reply between the lines of another person's note leaves that note current", () => {
+  const { notes } = applyUpdates([
+    [engineer, 8, { note: 'Rack 1 loose\nRack 2 fine' }],
+    [manager, 9, { note: 'Rack 1 loose\nTightened\nRack 2 fine' }],
+  ]);
+
+  expect(notes).toMatchObject([
+    { text: 'Rack 1 loose\nRack 2 fine', isReplaced: false, byUserId: engineer.id },
+    { text: 'Tightened', byUserId: manager.id },
+  ]);
+});
+
 test.each([
   ['Seal broken twice', [{ text: 'Seal broken twice', isReplaced: false }]],
   [null, []],
