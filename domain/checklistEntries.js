@@ -31,6 +31,13 @@ function getSnapshotForUpdate({ templateItem, entry, update }) {
   return createItemSnapshot(isSnapshotKept ? getEffectiveItem(templateItem, entry) : templateItem);
 }
 
+/** A reading that arrives after a later one was taken under `templateItem`, whatever the entry's snapshot is. */
+function getReadingMeasurement(change) {
+  const { templateItem, entry, update } = change;
+  const isEarlierReading = entry && !hasLatestReading(entry, update);
+  return (isEarlierReading && templateItem.measurement) || getSnapshotForUpdate(change).measurement;
+}
+
 function isEvidenceRemoved(entry, update) {
   const isTickRemoved = entry.done && (update.done === false || Boolean(update.notApplicableReason));
   const isWaiverRemoved = entry.notApplicableReason !== null && update.notApplicableReason === null && !update.done;
@@ -65,7 +72,7 @@ function getEffectiveUpdate(change) {
   };
 }
 
-function findReadingRefusal({ measurement }, { measuredValue, unitSymbol }) {
+function findReadingRefusal(measurement, { measuredValue, unitSymbol }) {
   if (measuredValue == null) return null;
   if (!measurement) return createFieldError({ measuredValue: "This item doesn't take a reading" });
   if (!unitSymbol || unitSymbol === measurement.unitSymbol) return null;
@@ -80,7 +87,7 @@ export function findEntryUpdateRefusal({ user, unit, templateItem, entry, update
 
   const item = getSnapshotForUpdate({ templateItem, entry, update });
   if (update.notApplicableReason && !canMarkNotApplicable(item)) return new ApiError('NOT_APPLICABLE_REFUSED');
-  const readingRefusal = findReadingRefusal(item, update);
+  const readingRefusal = findReadingRefusal(getReadingMeasurement({ templateItem, entry, update }), update);
   if (readingRefusal) return readingRefusal;
   if (!entry) return null;
 
@@ -115,7 +122,8 @@ export function applyEntryUpdate({ user, templateItem, entry, update }) {
   if (notApplicableReason !== undefined) updatedEntry.notApplicableReason = notApplicableReason;
   if (notApplicableReason) updatedEntry.done = false;
   if (measuredValue != null) {
-    const reading = { id: readingId, value: measuredValue, measurement: item.measurement, ...attribution };
+    const measurement = getReadingMeasurement({ templateItem, entry, update });
+    const reading = { id: readingId, value: measuredValue, measurement, ...attribution };
     updatedEntry.readings = insertReading(updatedEntry.readings, reading);
     updatedEntry.measuredValue = updatedEntry.readings.at(-1).value;
   }

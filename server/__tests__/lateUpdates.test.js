@@ -120,6 +120,16 @@ describe('from a phone that has not received a template edit', () => {
     expect(entry).toMatchObject({ item: { text: 'Shown' }, readings: [{ measurement: MEASUREMENT }] });
   });
 
+  test("a reading that arrives after another user's later one keeps its own unit and limits", async () => {
+    const measurement = { unitSymbol: 'GΩ' };
+    const key = await createOutdatedKey({ measurement });
+    await updateAsManager(key, { measuredValue: 2, itemUpdatedAt: undefined });
+
+    const entry = await sendLateUpdate(key, { measuredValue: 5, unitSymbol: 'MΩ' });
+
+    expect(entry).toMatchObject({ item: { measurement }, readings: [{ measurement: MEASUREMENT }, { measurement }] });
+  });
+
   test("a repeated tick leaves the requirements of another user's result", async () => {
     const key = await createOutdatedKey({ photoRequired: true });
     await updateAsManager(key, { done: true, itemUpdatedAt: undefined });

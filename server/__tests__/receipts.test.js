@@ -132,6 +132,14 @@ describe('a receipt that syncs after the unit list has changed', () => {
     expect(body.missingUnitIds).toEqual([units[0].id]);
   });
 
+  test('marks a unit that was reassigned and assigned back since as missing', async () => {
+    const unit = await seedUnit({ engineerId });
+    const shipment = await createShipment({ units: [unit] });
+    for (const assignedId of [null, engineerId]) await assignUnit(unit, assignedId);
+
+    expect((await addReceipt(engineerClient, shipment, [], { at })).body.missingUnitIds).toEqual([unit.id]);
+  });
+
   test('marks a unit that was assigned since as missing for a role that reads all units', async () => {
     const { shipment, units } = await createShipmentWithLaterAssignment();
 

@@ -3,11 +3,11 @@ import { hasResult, replaceNoteLines } from '@cellhaul/domain';
 import { listRecordChanges } from '../audit/queries.js';
 import { isDoneBefore } from '../workTime.js';
 
-/** Returns the `{ at, itemUpdatedAt? }` that selects the version of the item. A result keeps the version it was judged by. */
+/** Returns the `{ at, itemUpdatedAt? }` that selects the item's version. Only a reading overrides another's result. */
 function getVersionKey(user, { entry, update }) {
-  if (!hasResult(entry)) return update;
+  if (!hasResult(entry) || update.measuredValue != null) return update;
   if (entry.at > update.at) return { at: entry.at };
-  return entry.byUserId === user.id || update.measuredValue != null ? update : { at: update.at };
+  return entry.byUserId === user.id ? update : { at: update.at };
 }
 
 /** Returns `templateItem` without the edits that follow `itemUpdatedAt` or, when that is unknown, `at`. */

@@ -17,12 +17,13 @@ export function listExpectedUnits(database, { user, shipmentId }) {
     SELECT units.id, units.serial, units.qr_code AS "qrCode" ${selectFromShipmentUnits(user, shipmentId)}`);
 }
 
-/** Returns `{ unitId, at }` for the last assignment of each of `unitIds` that has one. */
-export function listLastAssignments(database, unitIds) {
+/** Returns `{ unitId, previousEngineerId, at }` for each assignment of `unitIds`, oldest first. */
+export function listAssignments(database, unitIds) {
   return database.queryRows(sql`
-    SELECT unit_id AS "unitId", max(recorded_at) AS at FROM audit_records
+    SELECT unit_id AS "unitId", old_values ->> 'assignedEngineerId' AS "previousEngineerId", recorded_at AS at
+    FROM audit_records
     WHERE unit_id = ANY(${unitIds}) AND action = 'unit.assign'
-    GROUP BY unit_id`);
+    ORDER BY id`);
 }
 
 export async function insertReceipt(transaction, receipt) {

@@ -2,10 +2,10 @@
 import { createFieldError, hasPermission, indexUnitsByCodeKey, resolveScannedUnit } from '@cellhaul/domain';
 import { createRecordId } from '../database/recordIds.js';
 import { assertUnitAccess } from '../units/access.js';
-import { isDoneBefore, omitUnitsChangedSince } from '../workTime.js';
+import { isDoneBefore } from '../workTime.js';
 import { lockShipment, markShipmentUpdated } from './access.js';
 import { findReceipt } from './detailQueries.js';
-import { insertReceipt, listExpectedUnits, listLastAssignments, listScannedUnits } from './receiptQueries.js';
+import { insertReceipt, listAssignments, listExpectedUnits, listScannedUnits } from './receiptQueries.js';
 
 /** A unit outside the shipment is accepted if it has changed since the scan, as it does when it is removed. */
 async function getScannedUnits(database, { user, shipmentId, unitIds, at }) {
@@ -31,11 +31,16 @@ function classifyScans({ scannedUnits, scannedCodes, expectedUnits }) {
   };
 }
 
-/** An engineer's list did not have the units that were assigned after the scan, so none of those is missing. */
+/** A unit that was not the engineer's at the time of the scan was not on the list, so it is not missing. */
 async function omitLaterAssignments(database, { user, units, at }) {
   if (hasPermission(user, 'readAllUnits')) return units;
   const unitIds = units.map(({ id }) => id);
-  return omitUnitsChangedSince({ at }, units, await listLastAssignments(database, unitIds));
+  const assignments = await listAssignments(database, unitIds);
+  const laterAssignments = assignments.filter((assignment) => isDoneBefore({ at }, assignment.at));
+  return units.filter(({ id }) => {
+    const firstAssignment = laterAssignments.find(({ unitId }) => unitId === id);
+    return !firstAssignment || firstAssignment.previousEngineerId === user.id;
+  });
 }
 
 export async function addReceipt(transaction, { user, id = createRecordId(), shipmentId, at, ...scans }) {
