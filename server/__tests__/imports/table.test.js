@@ -84,6 +84,12 @@ test.each([
   });
 });
 
+test('reads the only rating as power under the title "Capacity in MW"', async () => {
+  const result = await parseUnits('Capacity in MW\nSerial,Model,Capacity\nBX-0001,A,2');
+
+  expect(getFieldValues(result, 'powerKw')).toEqual([2000]);
+});
+
 test('adds a row of units that has a digit to unknown headers', async () => {
   const { preview } = await parseUnits('Serial,Model,Stockage,Puissance,Date\n,,MWh,MW,ISO 8601\nBX-0001,A,5,2,');
 
@@ -103,7 +109,9 @@ test.each([
 test.each([
   ['other units in its header', 'Serial,Power (MW)\nBX-0001,2\n\nSerial,Power (kW)\nBX-0002,20', 4],
   ['another order of columns', 'Serial,Capacity,Power\nBX-0001,50,20\nSerial,Power,Capacity\nBX-0002,20,50', 3],
-  ['another row of units', 'Serial,Power\n,MW\nBX-0001,2\nSerial,Power\n,kW\nBX-0002,20', 5],
+  ['another row of units', 'Serial,Power\n,MW\nBX-0001,2\nSerial,Power\n,kW\nBX-0002,20', 4],
+  ['a row of units above it', 'Serial,Power\nBX-0001,2\n,MW\nSerial,Power\nBX-0002,20', 4],
+  ['a unit in its title', 'Serial,Power\nBX-0001,2\nPower in MW\nSerial,Power\nBX-0002,20', 4],
 ])('refuses a second table with %s', async (_description, text, rowNumber) => {
   await expect(parseUnits(text)).rejects.toThrow(`Row ${rowNumber} has other headers or units than row 1.`);
 });

@@ -4,6 +4,8 @@ import { findRatingFieldName, isRatingHeader } from './columnMapping.js';
 import { findRatingUnit, isUnitSymbol, listTitleUnits } from './ratingUnits.js';
 import { HEADER_SEARCH_ROW_COUNT, isFilled } from './rows.js';
 
+// The title of a repeated header is within this many rows above it.
+const MAX_TITLE_ROW_COUNT = 5;
 const TOTALS_LABEL = /^((grand |sub-?)?totals?|summe|gesamt|合计|总计):?$/i;
 
 /** A header is shown to the user and sent back in `columnMapping`, so it is one short line. */
@@ -60,7 +62,11 @@ function findUnitCells({ kind, headerRow, rowsAbove, rowBelow }) {
 
   const titleUnits = rowsAbove.flatMap(({ cells }) => listTitleUnits(cells.map(toHeader).join(' ')));
   const fieldNames = headerRow.cells.map((cell) => findRatingFieldName(toHeader(cell)));
-  return fieldNames.map((fieldName) => titleUnits.find((unit) => unit.fieldName === fieldName)?.symbol ?? '');
+  // As in a header, the unit of a single rating decides its meaning: "Capacity in MW" is power.
+  const isSingleRating = titleUnits.length === 1 && fieldNames.filter(Boolean).length === 1;
+  const findUnit = (fieldName) =>
+    fieldName && titleUnits.find((unit) => isSingleRating || unit.fieldName === fieldName);
+  return fieldNames.map((fieldName) => findUnit(fieldName)?.symbol ?? '');
 }
 
 /** Whether the row has no letter or digit, like a line of dashes under the header. */
@@ -112,7 +118,7 @@ function indexColumns({ headerCells, unitCells, columnCount }) {
 }
 
 /** The rows of a second table would be skipped, or read with the wrong columns and units. */
-function assertSingleTable(rows, { headerRow, unitCells, scoreHeaderRow }) {
+function assertSingleTable(rows, { kind, headerRow, unitCells, scoreHeaderRow }) {
   // Only the header of the identifying field scores above 1 by itself.
   const identifierKeys = new Set(headerRow.cells.filter((cell) => scoreHeaderRow([cell]) > 1).map(getCellKey));
 
@@ -121,12 +127,16 @@ function assertSingleTable(rows, { headerRow, unitCells, scoreHeaderRow }) {
     return isHeader && !isRepetitionOf(row, headerRow.cells);
   }
 
-  function isOtherUnitsRow(row, index) {
-    const isBelowHeader = index > 0 && isRepetitionOf(rows[index - 1], headerRow.cells);
-    return isBelowHeader && hasRatingUnits(row, headerRow.cells) && !isRepetitionOf(row, unitCells);
+  const headerIndexes = rows.flatMap((row, index) => (isRepetitionOf(row, headerRow.cells) ? [index] : []));
+  const getUnitKey = (cell) => findRatingUnit(cell ?? '')?.symbol.toLowerCase();
+
+  function hasOtherUnits(rowIndex, headerIndex) {
+    const rowsAbove = rows.slice(headerIndexes[headerIndex - 1], rowIndex).slice(-MAX_TITLE_ROW_COUNT);
+    const cells = findUnitCells({ kind, headerRow, rowsAbove, rowBelow: rows[rowIndex + 1] });
+    return cells.some((cell, index) => getUnitKey(cell) && getUnitKey(cell) !== getUnitKey(unitCells[index]));
   }
 
-  const otherRow = rows.find(isOtherHeader) ?? rows.find(isOtherUnitsRow);
+  const otherRow = rows.find(isOtherHeader) ?? rows[headerIndexes.find(hasOtherUnits)];
   if (!otherRow) return;
   const cause = `Row ${otherRow.rowNumber} has other headers or units than row ${headerRow.rowNumber}`;
   throw new ApiError('UNREADABLE_SPREADSHEET', { message: `${cause}. Import each table from its own sheet or file.` });
@@ -142,7 +152,7 @@ export function findTable(sheetRows, { kind, scoreHeaderRow }) {
   const headerRow = isHeader ? firstRow : { cells: [] };
   const bodyRows = rows.slice(isHeader ? firstIndex + 1 : firstIndex);
   const unitCells = findUnitCells({ kind, headerRow, rowsAbove: rows.slice(0, firstIndex), rowBelow: bodyRows[0] });
-  assertSingleTable(rows, { headerRow, unitCells, scoreHeaderRow });
+  assertSingleTable(rows, { kind, headerRow, unitCells, scoreHeaderRow });
 
   const dataRows = bodyRows.filter(
     (row) => !isRepetitionOf(row, headerRow.cells) && !isRepetitionOf(row, unitCells) && !isTotalsRow(row),
