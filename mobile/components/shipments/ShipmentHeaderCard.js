@@ -25,7 +25,8 @@ import { StatusChangeSheet } from './StatusChangeSheet.js';
 
 function canMarkDelivered(shipment) {
   const receivedIds = new Set(shipment.receipts.flatMap(({ receivedUnitIds }) => receivedUnitIds));
-  return !findStatusChangeRefusal(shipment, 'Delivered') && shipment.units.every(({ id }) => receivedIds.has(id));
+  const isReceived = shipment.units.length > 0 && shipment.units.every(({ id }) => receivedIds.has(id));
+  return isReceived && !findStatusChangeRefusal(shipment, 'Delivered');
 }
 
 function useStatusChange(shipment, openSheet) {

@@ -76,7 +76,7 @@ export function createQueueProcessor({ queue, queueStorage, api, connection, onA
   }
 
   async function handleSuccess(action) {
-    // After a stop, another queue may own the storage. It sends the action again, and the server repeats its response.
+    // After a stop, another processor may own the queue. It sends the action again, and the server repeats its response.
     if (!isStarted) return;
     await onActionApplied(action).catch(onError);
     await queue.removeAction(action);
