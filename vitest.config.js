@@ -11,7 +11,14 @@ export default defineConfig({
     hookTimeout: 60_000,
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.js'] } },
-      { extends: true, test: { name: 'server', include: ['server/**/*.test.js'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['server/**/*.test.js'],
+          globalSetup: 'server/__tests__/support/templateDatabase.js',
+        },
+      },
     ],
   },
 });

@@ -1,5 +1,30 @@
 // React Native's Jest environment, extended for tests that use real timers and real sockets.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+
+/**
+ * Starts serverProcess.js, which ends with this process. The returned function resolves with a command's reply as JSON,
+ * because an object from outside the test's context would fail `toStrictEqual`.
+ */
+function startServerProcess() {
+  const childProcess = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: [] });
+  const exit = once(childProcess, 'exit').then(([code]) => ({ errorMessage: `the server exited with code ${code}` }));
+  const resolvers = [];
+  childProcess.on('message', (reply) => resolvers[reply.id](JSON.stringify(reply)));
+  childProcess.unref();
+  childProcess.channel.unref();
+
+  return function sendCommand(command, parameters) {
+    const reply = new Promise((resolve) => resolvers.push(resolve));
+    childProcess.send({ id: resolvers.length - 1, command, parameters });
+    return Promise.race([reply, exit.then(JSON.stringify)]);
+  };
+}
+
+// This module outlives a test file, so the files of one worker share the process.
+let sendCommand;
 
 export default class Environment extends ReactNativeEnvironment {
   #timers = [];
@@ -18,6 +43,7 @@ export default class Environment extends ReactNativeEnvironment {
     this.global.process.env.EXPO_OS = 'ios';
     // jest-expo replaces these globals with implementations that need a phone. setup.js restores them.
     this.global.nodeGlobals = { fetch, ReadableStream, TransformStream, WritableStream };
+    this.global.sendServerCommand = (...parameters) => (sendCommand ??= startServerProcess())(...parameters);
     this.global.setTimeout = this.#trackTimers(setTimeout);
     this.global.setInterval = this.#trackTimers(setInterval);
   }

@@ -1,21 +1,9 @@
 // Starts the real server for the test file that imports this module, and stops it after the file's last test.
-import { fork } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import path from 'node:path';
 import { createApiClient } from '../../../server/__tests__/support/apiClient.js';
 import { createFixtures } from '../../../server/__tests__/support/fixtures.js';
 
-const resolversByCommandId = new Map();
-let childProcess;
-let exitPromise;
-
 async function runCommand(command, ...parameters) {
-  const id = randomUUID();
-  const replyPromise = new Promise((resolve) => resolversByCommandId.set(id, resolve));
-  childProcess.send({ id, command, parameters });
-
-  const { result, errorMessage } = await Promise.race([replyPromise, exitPromise]);
+  const { result, errorMessage } = JSON.parse(await globalThis.sendServerCommand(command, parameters));
   if (errorMessage) throw new Error(`${command} failed: ${errorMessage}`);
   return result;
 }
@@ -37,25 +25,11 @@ export const server = {
   queryRows: (text, values) => runCommand('queryRows', text, values),
   /** Replaces the server with one that has an empty database. */
   async resetDatabase() {
-    await runCommand('replaceServer');
-    await connectClients();
+    server.url = await runCommand('startServer');
+    server.managerClient = await server.createClient('manager');
+    Object.assign(server, createFixtures(server.managerClient));
   },
 };
 
-async function connectClients() {
-  server.url = await runCommand('getUrl');
-  server.managerClient = await server.createClient('manager');
-  Object.assign(server, createFixtures(server.managerClient));
-}
-
-beforeAll(async () => {
-  childProcess = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: [] });
-  childProcess.on('message', (reply) => resolversByCommandId.get(reply.id)(reply));
-  exitPromise = once(childProcess, 'exit').then(([code]) => ({ errorMessage: `the server exited with code ${code}` }));
-  await connectClients();
-});
-
-afterAll(async () => {
-  if (childProcess.connected) childProcess.disconnect();
-  await exitPromise;
-});
+beforeAll(server.resetDatabase);
+afterAll(() => runCommand('stopServer'));

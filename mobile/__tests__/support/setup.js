@@ -8,6 +8,7 @@ import 'react-native-gesture-handler/jestSetup.js';
 jest.mock('react-native-reanimated/mock', () => ({
   __esModule: true,
   default: { View: jest.requireActual('react-native').View, createAnimatedComponent: (Component) => Component },
+  clamp: (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum),
   useAnimatedStyle: (getStyle) => getStyle(),
   useEvent: () => undefined,
   useReducedMotion: () => false,

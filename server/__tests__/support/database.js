@@ -23,11 +23,12 @@ async function runAdminStatement(statement) {
   }
 }
 
-/** The database is empty: no migration has run. */
-export async function createTestDatabase() {
+/** By default the database is empty: no migration has run. */
+export async function createTestDatabase(templateName = 'template0') {
   const databaseName = `cellhaul_test_${randomUUID().replaceAll('-', '')}`;
-  await runAdminStatement(`CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runAdminStatement(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName} ENCODING 'UTF8'`);
   return {
+    databaseName,
     databaseUrl: getDatabaseUrl(databaseName),
     dropDatabase: () => runAdminStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`),
   };

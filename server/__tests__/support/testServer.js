@@ -25,7 +25,8 @@ function createRecordingMailer() {
 
 /** `appOptions` override the arguments of `createApp`. `prepareDatabase(databaseUrl)` runs before the migrations. */
 export async function createTestServer({ prepareDatabase, ...appOptions } = {}) {
-  const { databaseUrl, dropDatabase } = await createTestDatabase();
+  const templateName = prepareDatabase ? undefined : process.env.TEST_TEMPLATE_DATABASE;
+  const { databaseUrl, dropDatabase } = await createTestDatabase(templateName);
   await prepareDatabase?.(databaseUrl);
   await applyMigrations(databaseUrl);
 
