@@ -1,4 +1,4 @@
-// Settings that the test levels share. `npm test` runs the levels at the same time.
+// Settings that the test levels share. `npm test` runs two levels at a time.
 import { availableParallelism } from 'node:os';
 
 // More workers could exceed PostgreSQL's default limit of 100 connections.

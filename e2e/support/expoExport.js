@@ -8,8 +8,8 @@ import { runExpoCli } from '../../dev/expoCli.js';
 import { TEST_WORKER_COUNT } from '../../test.config.js';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../.output', import.meta.url));
-// With V8's default of 16 MB, Babel spends a sixth of its time in garbage collection.
-const EXPORT_ENVIRONMENT = { EXPO_OFFLINE: '1', NODE_OPTIONS: '--max-semi-space-size=64' };
+// By default, Babel spends a sixth of its time in garbage collection, on threads that compete with the other tests.
+const EXPORT_ENVIRONMENT = { EXPO_OFFLINE: '1', NODE_OPTIONS: '--v8-pool-size=1 --max-semi-space-size=64' };
 
 /** Returns a new directory under OUTPUT_DIRECTORY that holds the export. An undefined `apiUrl` unsets the variable. */
 export async function exportProject({ projectDirectory, apiUrl, exportArguments }) {
