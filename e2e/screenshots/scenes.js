@@ -39,6 +39,17 @@ async function choosePackingList(page) {
   await page.getByText('Columns').waitFor();
 }
 
+/** The user replaces a note that the user of `client` has written for the last item of the unit's stage. */
+function replaceNote(client, { id: unitId, stage }) {
+  return async (page) => {
+    const { items } = (await client.get(`/checklist-template-items?stage=${stage}`)).body;
+    await client.put('/checklist-entries', { unitId, itemId: items.at(-1).id, note: 'Wait for the new cable.' });
+    await pressButtons('Note, photo and more', /(Add|Edit) note/)(page);
+    await page.getByRole('textbox', { name: 'Note' }).fill('The cable has arrived, and goes in tomorrow.');
+    await pressButtons('Save')(page);
+  };
+}
+
 function workOffline(serial) {
   return async (page) => {
     await page.getByRole('tab', { name: 'Scan' }).click();
@@ -95,6 +106,7 @@ export async function listScenes(client) {
     ['checklist-blocked', 'engineer', installing, pressButtons('Advance to')],
     ['checklist-menu', 'engineer', `${blocked}/checklist`, pressButtons('Note, photo and more')],
     ['checklist-reading', 'engineer', `${blocked}/checklist`, pressButtons('Retest')],
+    ['checklist-notes', 'engineer', `${blocked}/checklist`, replaceNote(client, blockedUnit)],
     ['photo', 'engineer', `${installing}/checklist`, pressButtons('Photo 1 of')],
     ['defect-report', 'engineer', `${blocked}/checklist`, pressButtons('Report defect')],
     ['defect', 'admin', `${blocked}/defects/${blockedUnit.defects[0].id}`],
@@ -124,7 +136,7 @@ export async function listScenes(client) {
     ['bulk-actions', 'admin', planned, pressButtons('Bulk actions')],
     ['bulk-ticks', 'admin', planned, pressButtons('Bulk actions', 'Tick items')],
     ['bulk-shipments', 'admin', planned, pressButtons('Bulk actions', 'Add to shipment')],
-    ['bulk-refusals', 'admin', tracked, pressButtons('Bulk actions', 'Add to shipment', /^SH-/)],
+    ['bulk-refusals', 'admin', tracked, pressButtons('Bulk actions', 'Add to shipment', /^SH-/, /^GB/, 'Back')],
     [
       'receive',
       'warehouse',
