@@ -24,11 +24,6 @@ function removeNoteLines(text, note) {
   return lines.join('\n').trim();
 }
 
-/** Replaces the first run of whole lines in `text` that equals `lines`. A null `newLines` removes it. */
-export function replaceNoteLines(text, lines, newLines) {
-  return `\n${text}\n`.replace(`\n${lines}\n`, () => (newLines ? `\n${newLines}\n` : '\n')).trim();
-}
-
 /** Marks the notes that `editedText` lacks as replaced. An author's own note is dropped when the edit changes it. */
 function getNotesKeptByEdit(notes, editedText, authorId) {
   return notes.flatMap((note) => {

@@ -6,9 +6,3 @@ const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 export function isDoneBefore({ at }, serverTime) {
   return Date.parse(at) < new Date(serverTime).getTime() - CLOCK_TOLERANCE_MS;
 }
-
-/** Returns `units` without those that have one of `changes`, each `{ unitId, at }`, from after `work`. */
-export function omitUnitsChangedSince(work, units, changes) {
-  const changedIds = new Set(changes.filter(({ at }) => isDoneBefore(work, at)).map(({ unitId }) => unitId));
-  return units.filter(({ id }) => !changedIds.has(id));
-}

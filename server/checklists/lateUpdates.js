@@ -1,5 +1,5 @@
 // Gives a checklist update that syncs late the result that it would have had on time.
-import { hasResult, replaceNoteLines } from '@cellhaul/domain';
+import { hasResult } from '@cellhaul/domain';
 import { listRecordChanges } from '../audit/queries.js';
 import { isDoneBefore } from '../workTime.js';
 
@@ -19,6 +19,11 @@ async function getItemVersion(database, templateItem, { at, itemUpdatedAt }) {
   const changes = await listRecordChanges(database, { recordId: templateItem.id });
   const edits = changes.filter(({ recordedAt }) => isLaterEdit(recordedAt));
   return edits.reduceRight((item, { oldValues }) => ({ ...item, ...oldValues }), templateItem);
+}
+
+/** Replaces the first run of whole lines in `text` that equals `lines`. A null `newLines` removes it. */
+function replaceNoteLines(text, lines, newLines) {
+  return `\n${text}\n`.replace(`\n${lines}\n`, () => (newLines ? `\n${newLines}\n` : '\n')).trim();
 }
 
 /** The app sends a note's whole text, so `note` can hold an earlier text that `changes` have since replaced. */

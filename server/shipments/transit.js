@@ -10,7 +10,7 @@ import { listLastReverts } from '../stages/queries.js';
 import { changeUnitStages } from '../stages/service.js';
 import { addUnitUpdateEvents } from '../units/access.js';
 import { lockUnits, updateUnitShipments } from '../units/queries.js';
-import { omitUnitsChangedSince } from '../workTime.js';
+import { isDoneBefore } from '../workTime.js';
 import { getShipment, lockShipment, markShipmentUpdated } from './access.js';
 import { insertCheckpoint, insertStatusChange, listShipmentMembers } from './queries.js';
 import { getOpenItemIdsByUnitId } from './service.js';
@@ -27,7 +27,10 @@ async function lockShipmentUnits(transaction, shipmentId) {
 async function omitLaterReverts(database, units, at) {
   const unitIds = units.filter(({ revertCount }) => revertCount > 0).map(({ id }) => id);
   if (unitIds.length === 0) return units;
-  return omitUnitsChangedSince({ at }, units, await listLastReverts(database, unitIds));
+
+  const reverts = await listLastReverts(database, unitIds);
+  const revertedIds = new Set(reverts.filter((revert) => isDoneBefore({ at }, revert.at)).map(({ unitId }) => unitId));
+  return units.filter(({ id }) => !revertedIds.has(id));
 }
 
 /** The move records a physical fact, so an open checklist does not stop it; the stage event stores the open count. */

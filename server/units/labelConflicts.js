@@ -9,10 +9,8 @@ import { listLabelsBySerialKeys, lockLabelChecks } from './queries.js';
 export async function assertNoLabelConflict(transaction, units) {
   const serialKeys = units.flatMap(({ serial, labelSerialKey }) => [serial.toLowerCase(), labelSerialKey]);
   await lockLabelChecks(transaction);
-  for (const { id, serial, qrCode, statedUnit } of await listLabelsBySerialKeys(
-    transaction,
-    serialKeys.filter(Boolean),
-  )) {
+  const labels = await listLabelsBySerialKeys(transaction, serialKeys.filter(Boolean));
+  for (const { id, serial, qrCode, statedUnit } of labels) {
     if (!statedUnit || !resolveScannedUnit(qrCode, indexUnitsByCodeKey([statedUnit]))) continue;
 
     if (units.some((unit) => unit.id === statedUnit.id)) {
