@@ -1,27 +1,6 @@
 // React Native's Jest environment, extended for tests that use real timers and real sockets.
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
-
-/**
- * Starts serverProcess.js, which ends with this process. The returned function resolves with a command's reply as JSON,
- * because an object from outside the test's context would fail `toStrictEqual`.
- */
-function startServerProcess() {
-  const childProcess = fork(path.join(__dirname, 'serverProcess.js'), { execArgv: [] });
-  const exit = once(childProcess, 'exit').then(([code]) => ({ errorMessage: `the server exited with code ${code}` }));
-  const resolvers = [];
-  childProcess.on('message', (reply) => resolvers[reply.id](JSON.stringify(reply)));
-  childProcess.unref();
-  childProcess.channel.unref();
-
-  return function sendCommand(command, parameters) {
-    const reply = new Promise((resolve) => resolvers.push(resolve));
-    childProcess.send({ id: resolvers.length - 1, command, parameters });
-    return Promise.race([reply, exit.then(JSON.stringify)]);
-  };
-}
+import { startServerProcess } from './serverChannel.js';
 
 // This module outlives a test file, so the files of one worker share the process.
 let sendCommand;
